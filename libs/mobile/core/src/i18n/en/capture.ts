@@ -1,0 +1,3 @@
+export const capture = {} as const;
+
+export const captureErrors = {} as const;

@@ -1,0 +1,3 @@
+export const items = {} as const;
+
+export const itemErrors = {} as const;

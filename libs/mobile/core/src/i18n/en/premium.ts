@@ -1,0 +1,3 @@
+export const premium = {} as const;
+
+export const premiumErrors = {} as const;
