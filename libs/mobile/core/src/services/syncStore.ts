@@ -1,4 +1,11 @@
-import { CodedError, type SyncRecord } from '@snipstow/domain';
+import {
+  CodedError,
+  mergeRecords,
+  SYNC_FORMAT_VERSION,
+  syncRecordSchema,
+  type SyncRecord,
+} from '@snipstow/domain';
+import { z } from 'zod';
 
 export type SyncErrorCode =
   | 'offline'
@@ -6,7 +13,7 @@ export type SyncErrorCode =
   | 'rateLimited'
   | 'quotaExceeded'
   | 'refused'
-  | 'cursorExpired'
+  | 'accountChanged'
   | 'cloudDataErased'
   | 'newerFormat';
 
@@ -25,7 +32,10 @@ export class SyncError extends CodedError<SyncErrorCode> {
 }
 
 export interface PullPage {
-  /** Not validated. A page may repeat records or hold several versions of one item. */
+  /**
+   * Not validated. A page may be empty, repeat records, hold several versions of one item in any
+   * order, or omit a version that this device pushed after its first pull.
+   */
   records: unknown[];
   cursor: string;
   hasMore: boolean;
@@ -38,20 +48,49 @@ export interface SyncCallOptions {
   onActivity: () => void;
 }
 
-/** The user's own cloud account. Failures reject with a `SyncError`. Every write is idempotent. */
+/**
+ * The user's own cloud account. A run calls `signedIn`, `getAccountId` and `pull` before any other
+ * member. Cloud failures reject with a `SyncError`. Every write is idempotent.
+ */
 export interface SyncStore {
   provider: 'iCloud' | 'googleDrive';
   signedIn: (options: SyncCallOptions) => Promise<boolean>;
   /** Opens the platform's consent or account screen, so only a user action may call it. */
   signIn: () => Promise<void>;
+  /** Later calls reject with `accountChanged` instead of reaching any other account. */
   getAccountId: (options: SyncCallOptions) => Promise<string>;
-  /** `since` is the opaque cursor of the previous page, or null to read everything. */
+  /**
+   * `since` is the opaque cursor of the previous page. An expired cursor reads everything again.
+   * Null reads everything, and creates the cloud storage if it is missing or was erased. A cursor
+   * from before an erasure always rejects with `cloudDataErased`.
+   */
   pull: (since: string | null, options: SyncCallOptions) => Promise<PullPage>;
   /** Never replaces a stored version that wins `mergeRecords`. */
   push: (changes: readonly SyncRecord[], options: SyncCallOptions) => Promise<void>;
   /** Streams the bytes of the file at `sourcePath` to the immutable cloud file `imagePath`. */
   putFile: (imagePath: string, sourcePath: string, options: SyncCallOptions) => Promise<void>;
-  /** Resolves false if the cloud has no such file. `outputPath` never holds a partial file. */
+  /**
+   * Resolves false if the cloud has no such file. `outputPath` never holds a partial file, and a
+   * file that already exists there is kept.
+   */
   getFile: (imagePath: string, outputPath: string, options: SyncCallOptions) => Promise<boolean>;
   deleteFile: (imagePath: string, options: SyncCallOptions) => Promise<void>;
+}
+
+const newerFormatSchema = z.object({ formatVersion: z.number().gt(SYNC_FORMAT_VERSION) });
+
+export function hasNewerFormat(record: unknown): boolean {
+  return newerFormatSchema.safeParse(record).success;
+}
+
+/** Returns the value that `push` stores for `change`. A missing or malformed record is replaced. */
+export function mergeWithStoredRecord(change: SyncRecord, storedRecord: unknown): SyncRecord {
+  if (hasNewerFormat(storedRecord)) {
+    throw new SyncError(
+      'newerFormat',
+      `formatVersion of stored record ${change.id} exceeds ${SYNC_FORMAT_VERSION}`,
+    );
+  }
+  const parsed = syncRecordSchema.safeParse(storedRecord);
+  return parsed.success ? mergeRecords(parsed.data, change) : change;
 }
