@@ -1,0 +1,61 @@
+import { PhotoError, type IdGenerator, type ImageSize } from '@snipstow/core';
+import type { Canvas, CanvasKit, Image } from 'canvaskit-wasm';
+import type { MemoryFileStore } from '../memoryFileStore';
+
+export interface ImagingDependencies {
+  /** The `bin/full` build. The default build cannot encode JPEG. */
+  canvasKit: CanvasKit;
+  fileStore: MemoryFileStore;
+  idGenerator: IdGenerator;
+}
+
+export type ImageExtension = 'jpg' | 'png';
+
+const JPEG_QUALITY = 85;
+
+/** Decodes the file, upright, and frees the image when `readImage` returns. */
+export async function readImageFile<Result>(
+  { canvasKit, fileStore }: ImagingDependencies,
+  path: string,
+  readImage: (image: Image) => Result,
+): Promise<Result> {
+  const image = canvasKit.MakeImageFromEncoded(await fileStore.readFileBytes(path));
+  if (image === null) throw new PhotoError('photoUnreadable', `cannot decode path ${path}`);
+  try {
+    return readImage(image);
+  } finally {
+    image.delete();
+  }
+}
+
+export function getSize(image: Image): ImageSize {
+  return { width: image.width(), height: image.height() };
+}
+
+export function drawEncodedImage(
+  canvasKit: CanvasKit,
+  { width, height }: ImageSize,
+  extension: ImageExtension,
+  drawContent: (canvas: Canvas) => void,
+): Uint8Array {
+  const surface = canvasKit.MakeSurface(width, height);
+  if (surface === null) throw new Error(`MakeSurface failed for ${width} x ${height}`);
+  drawContent(surface.getCanvas());
+  const image = surface.makeImageSnapshot();
+  const format = extension === 'jpg' ? canvasKit.ImageFormat.JPEG : canvasKit.ImageFormat.PNG;
+  const bytes = image.encodeToBytes(format, JPEG_QUALITY);
+  image.delete();
+  surface.dispose();
+  if (bytes === null) throw new Error(`this CanvasKit build cannot encode extension ${extension}`);
+  return bytes;
+}
+
+export async function writeTemporaryImage(
+  { fileStore, idGenerator }: ImagingDependencies,
+  extension: ImageExtension,
+  bytes: Uint8Array,
+): Promise<string> {
+  const path = `${fileStore.cacheDirectory}/${idGenerator.generateId()}.${extension}`;
+  await fileStore.writeFileBytes(path, bytes);
+  return path;
+}

@@ -1,0 +1,72 @@
+import type {
+  FilterMode,
+  MipmapMode,
+  SkCanvas,
+  Skia,
+  SkImage,
+  SkPaint,
+  TileMode,
+} from '@shopify/react-native-skia';
+
+export type SkiaApi = typeof Skia;
+
+// Importing Skia's enums as values would load its native module, so their values are named here.
+const TILE_MODE_CLAMP = 0 as TileMode.Clamp;
+export const TILE_MODE_DECAL = 3 as TileMode.Decal;
+const FILTER_MODE_LINEAR = 1 as FilterMode.Linear;
+const MIPMAP_MODE_LINEAR = 2 as MipmapMode.Linear;
+
+interface SkiaObject {
+  dispose: () => void;
+}
+
+export interface DrawingContext {
+  skia: SkiaApi;
+  /** Returns `object`, and disposes it when the context ends. */
+  addDisposable: <Value extends SkiaObject>(object: Value) => Value;
+}
+
+/** Skia objects hold native memory that the garbage collector frees late or never. */
+export function runInDrawingContext<Result>(
+  skia: SkiaApi,
+  body: (context: DrawingContext) => Result,
+): Result {
+  const disposables: SkiaObject[] = [];
+  try {
+    return body({
+      skia,
+      addDisposable: (object) => {
+        disposables.unshift(object);
+        return object;
+      },
+    });
+  } finally {
+    for (const disposable of disposables) disposable.dispose();
+  }
+}
+
+/** Draws on a transparent CPU surface, which also works while the app is in the background. */
+export function drawToImage(
+  { skia, addDisposable }: DrawingContext,
+  sideLength: number,
+  drawContent: (canvas: SkCanvas) => void,
+): SkImage {
+  const surface = skia.Surface.Make(sideLength, sideLength);
+  if (surface === null) throw new Error(`Surface.Make failed for sideLength ${sideLength}`);
+  drawContent(addDisposable(surface).getCanvas());
+  return addDisposable(surface.makeImageSnapshot());
+}
+
+/** A shader downscales with mipmaps; the native `drawImageRectOptions` ignores them and aliases. */
+export function createImagePaint({ skia, addDisposable }: DrawingContext, image: SkImage): SkPaint {
+  const shader = image.makeShaderOptions(
+    TILE_MODE_CLAMP,
+    TILE_MODE_CLAMP,
+    FILTER_MODE_LINEAR,
+    MIPMAP_MODE_LINEAR,
+  );
+  const paint = addDisposable(skia.Paint());
+  paint.setAntiAlias(true);
+  paint.setShader(addDisposable(shader));
+  return paint;
+}

@@ -1,0 +1,51 @@
+import type { AlphaType, ColorType, SkImage, SkRect } from '@shopify/react-native-skia';
+import { CutoutError } from '@snipstow/core';
+import { createImagePaint, drawToImage, type DrawingContext } from './drawing';
+
+// The scan runs on the JavaScript thread, so it reads a reduced copy instead of 2.5 million pixels.
+const SCAN_SIZE = 320;
+const MIN_SUBJECT_ALPHA = 48;
+
+const COLOR_TYPE_RGBA_8888 = 4 as ColorType.RGBA_8888;
+const ALPHA_TYPE_PREMULTIPLIED = 2 as AlphaType.Premul;
+
+/** Returns the bounding box of the visible pixels, in the coordinates of `cutout`. */
+export function findSubjectBounds(context: DrawingContext, cutout: SkImage): SkRect {
+  const cutoutBounds = { x: 0, y: 0, width: cutout.width(), height: cutout.height() };
+  const scale = SCAN_SIZE / Math.max(cutoutBounds.width, cutoutBounds.height);
+  const reducedCutout = drawToImage(context, SCAN_SIZE, (canvas) => {
+    canvas.scale(scale, scale);
+    canvas.drawRect(cutoutBounds, createImagePaint(context, cutout));
+  });
+  const pixels = reducedCutout.readPixels(0, 0, {
+    width: SCAN_SIZE,
+    height: SCAN_SIZE,
+    colorType: COLOR_TYPE_RGBA_8888,
+    alphaType: ALPHA_TYPE_PREMULTIPLIED,
+  });
+  if (pixels === null) throw new Error('readPixels returned null for the reduced cutout');
+
+  let [left, top, right, bottom] = [SCAN_SIZE, SCAN_SIZE, 0, 0];
+  for (let y = 0; y < SCAN_SIZE; y += 1) {
+    for (let x = 0; x < SCAN_SIZE; x += 1) {
+      const alpha = pixels[(y * SCAN_SIZE + x) * 4 + 3] ?? 0;
+      if (alpha < MIN_SUBJECT_ALPHA) continue;
+      if (x < left) left = x;
+      if (x >= right) right = x + 1;
+      if (y < top) top = y;
+      bottom = y + 1;
+    }
+  }
+  if (right === 0) {
+    throw new CutoutError(
+      'cutoutFailed',
+      `no pixel reaches MIN_SUBJECT_ALPHA ${MIN_SUBJECT_ALPHA}`,
+    );
+  }
+  return {
+    x: left / scale,
+    y: top / scale,
+    width: (right - left) / scale,
+    height: (bottom - top) / scale,
+  };
+}

@@ -1,0 +1,1 @@
+export { renderThumbnail } from './renderThumbnail';

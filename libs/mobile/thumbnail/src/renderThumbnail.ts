@@ -1,0 +1,126 @@
+import type { SkImage, SkImageFilter, SkPaint, SkRect } from '@shopify/react-native-skia';
+import { PhotoError, type ThumbnailStyle } from '@snipstow/core';
+import {
+  createImagePaint,
+  drawToImage,
+  runInDrawingContext,
+  TILE_MODE_DECAL,
+  type DrawingContext,
+  type SkiaApi,
+} from './drawing';
+import { findSubjectBounds } from './findSubjectBounds';
+
+const THUMBNAIL_SIZE = 512;
+
+// A square looks larger than a cutout of the same width, so the crop is a little smaller.
+const CONTENT_LAYOUTS = {
+  cutout: { size: 432, cornerRadius: 0 },
+  crop: { size: 416, cornerRadius: 48 },
+} as const;
+
+// A Gaussian blur with sigma 4 leaves an alpha of 0.067 at 6 px outside an edge. A narrow ramp
+// around that value gives a round, antialiased 6 px outline.
+const OUTLINE_BLUR_SIGMA = 4;
+const OUTLINE_ALPHA_RAMP = { start: 0.047, end: 0.087 };
+
+// Faint mask noise gets no outline, and translucent parts get a full one.
+const SILHOUETTE_ALPHA_RAMP = { start: 0.2, end: 0.6 };
+
+const SHADOWS = [
+  { offsetY: 7, sigma: 9, color: '#0F172A42' },
+  { offsetY: 1, sigma: 1.5, color: '#0F172A66' },
+] as const;
+
+function getCenterSquare(photo: SkImage): SkRect {
+  const sideLength = Math.min(photo.width(), photo.height());
+  return {
+    x: (photo.width() - sideLength) / 2,
+    y: (photo.height() - sideLength) / 2,
+    width: sideLength,
+    height: sideLength,
+  };
+}
+
+/** Centers the subject, or the photo's center square, in the thumbnail. */
+function drawContent(context: DrawingContext, source: SkImage, style: ThumbnailStyle): SkImage {
+  const bounds = style === 'cutout' ? findSubjectBounds(context, source) : getCenterSquare(source);
+  const { size, cornerRadius } = CONTENT_LAYOUTS[style];
+  const scale = size / Math.max(bounds.width, bounds.height);
+
+  return drawToImage(context, THUMBNAIL_SIZE, (canvas) => {
+    canvas.translate(THUMBNAIL_SIZE / 2, THUMBNAIL_SIZE / 2);
+    canvas.scale(scale, scale);
+    canvas.translate(-bounds.x - bounds.width / 2, -bounds.y - bounds.height / 2);
+    canvas.drawRRect(
+      { rect: bounds, rx: cornerRadius / scale, ry: cornerRadius / scale },
+      createImagePaint(context, source),
+    );
+  });
+}
+
+/** Makes each pixel white, and maps its alpha from `start`..`end` to 0..1. */
+function createWhiteRampFilter(
+  { skia, addDisposable }: DrawingContext,
+  { start, end }: { start: number; end: number },
+  input: SkImageFilter | null,
+): SkImageFilter {
+  const gain = 1 / (end - start);
+  const whiteRow = [0, 0, 0, 0, 1];
+  const alphaRow = [0, 0, 0, gain, -start * gain];
+  const colorFilter = skia.ColorFilter.MakeMatrix([whiteRow, whiteRow, whiteRow, alphaRow].flat());
+  return addDisposable(skia.ImageFilter.MakeColorFilter(addDisposable(colorFilter), input));
+}
+
+function createFilterPaint(
+  { skia, addDisposable }: DrawingContext,
+  filter: SkImageFilter,
+): SkPaint {
+  const paint = addDisposable(skia.Paint());
+  paint.setImageFilter(filter);
+  return paint;
+}
+
+/** Draws the content's silhouette in white, grown by the outline width. */
+function drawOutline(context: DrawingContext, content: SkImage): SkImage {
+  const { skia, addDisposable } = context;
+  const silhouette = createWhiteRampFilter(context, SILHOUETTE_ALPHA_RAMP, null);
+  const blurredSilhouette = addDisposable(
+    skia.ImageFilter.MakeBlur(OUTLINE_BLUR_SIGMA, OUTLINE_BLUR_SIGMA, TILE_MODE_DECAL, silhouette),
+  );
+  const outline = createWhiteRampFilter(context, OUTLINE_ALPHA_RAMP, blurredSilhouette);
+
+  return drawToImage(context, THUMBNAIL_SIZE, (canvas) => {
+    canvas.drawImage(content, 0, 0, createFilterPaint(context, outline));
+  });
+}
+
+function drawLayers(context: DrawingContext, content: SkImage, outline: SkImage): SkImage {
+  const { skia, addDisposable } = context;
+  return drawToImage(context, THUMBNAIL_SIZE, (canvas) => {
+    for (const { offsetY, sigma, color } of SHADOWS) {
+      const shadow = addDisposable(
+        skia.ImageFilter.MakeDropShadowOnly(0, offsetY, sigma, sigma, skia.Color(color)),
+      );
+      canvas.drawImage(outline, 0, 0, createFilterPaint(context, shadow));
+    }
+    canvas.drawImage(outline, 0, 0);
+    canvas.drawImage(content, 0, 0);
+  });
+}
+
+/** Converts an encoded image to a 512 px transparent PNG with a white outline and a shadow. */
+export function renderThumbnail(
+  skia: SkiaApi,
+  sourceBytes: Uint8Array,
+  style: ThumbnailStyle,
+): Uint8Array {
+  return runInDrawingContext(skia, (context) => {
+    const sourceData = context.addDisposable(skia.Data.fromBytes(sourceBytes));
+    const source = skia.Image.MakeImageFromEncoded(sourceData);
+    if (source === null) {
+      throw new PhotoError('photoUnreadable', `cannot decode ${sourceBytes.length} sourceBytes`);
+    }
+    const content = drawContent(context, context.addDisposable(source), style);
+    return drawLayers(context, content, drawOutline(context, content)).encodeToBytes();
+  });
+}
