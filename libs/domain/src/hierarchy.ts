@@ -1,4 +1,5 @@
 import { CodedError } from './codedError';
+import { isActiveItem, type LocatedItem } from './item';
 
 /** A top-level item has depth 1. */
 export const MAX_DEPTH = 12;
@@ -27,7 +28,21 @@ export const TOP_LEVEL_DESTINATION: Destination = {
   isContainer: true,
 };
 
+export const MISSING_DESTINATION: Destination = {
+  pathIds: [],
+  isActive: false,
+  isContainer: false,
+};
+
 export const NEW_ITEM_SUBTREE: MovedSubtrees = { rootIds: new Set(), height: 1 };
+
+export function toDestination(item: LocatedItem): Destination {
+  return {
+    pathIds: [...item.path.map((segment) => segment.id), item.id],
+    isActive: isActiveItem(item),
+    isContainer: item.isContainer,
+  };
+}
 
 /** The one validator behind create, edit, move, undo, restore and the picker's disabled rows. */
 export function findMoveViolation(

@@ -9,6 +9,7 @@ export * from './item';
 export * from './itemFields';
 export * from './itemQuery';
 export * from './itemRecord';
+export * from './moves';
 export * from './searchText';
 export * from './sortName';
 export * from './tag';

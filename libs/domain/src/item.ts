@@ -49,6 +49,11 @@ export interface LocatedItem extends Item {
   path: PathSegment[];
 }
 
+export interface ItemWithPreview extends Item {
+  /** The thumbnails of the newest few children. */
+  previewThumbPaths: string[];
+}
+
 export function isActiveItem(item: Pick<ItemRecord, 'status' | 'deletedAt'>): boolean {
   return item.status === 'active' && item.deletedAt === null;
 }

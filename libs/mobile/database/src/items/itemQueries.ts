@@ -1,0 +1,100 @@
+import type { SqlExecutor } from '@snipstow/core';
+import { listImagePaths, type Item, type ItemWithPreview, type SortOrder } from '@snipstow/domain';
+import type { Page } from '../page';
+import { JSON_LIST, selectNumber, selectValues } from '../sql';
+import { ITEM_COLUMNS, parseItemRow, selectItems, type ItemRow } from './itemRows';
+import { SORT_CLAUSES } from './sortClauses';
+
+const PREVIEW_CHILD_COUNT = 3;
+const IS_DISCARDED = "status = 'discarded' AND deleted_at IS NULL";
+
+/** Includes discarded items and tombstones. The order is unspecified. */
+export function listItemsByIds(executor: SqlExecutor, itemIds: readonly string[]): Promise<Item[]> {
+  return selectItems(executor, `FROM items WHERE id IN ${JSON_LIST}`, [JSON.stringify(itemIds)]);
+}
+
+export async function findItem(executor: SqlExecutor, itemId: string): Promise<Item | undefined> {
+  const [item] = await selectItems(executor, 'FROM items WHERE id = ?', [itemId]);
+  return item;
+}
+
+export function countActiveItems(executor: SqlExecutor): Promise<number> {
+  return selectNumber(executor, 'SELECT active_count FROM item_totals');
+}
+
+export async function listChildren(
+  executor: SqlExecutor,
+  parentId: string | null,
+  sortOrder: SortOrder,
+  page: Page,
+): Promise<ItemWithPreview[]> {
+  const rows = await executor.execute<ItemRow & { previewThumbPaths: string }>(
+    `SELECT ${ITEM_COLUMNS}, (
+       SELECT json_group_array(thumb_path) FROM (
+         SELECT child.thumb_path FROM items AS child
+         WHERE child.effective_parent_id = items.id AND child.is_active = 1
+           AND child.thumb_path IS NOT NULL
+         ORDER BY child.created_at DESC LIMIT ${PREVIEW_CHILD_COUNT}
+       )
+     ) AS previewThumbPaths
+     FROM items WHERE effective_parent_id IS ? AND is_active = 1
+     ${SORT_CLAUSES[sortOrder]} LIMIT ? OFFSET ?`,
+    [parentId, page.limit, page.offset],
+  );
+  return rows.map((row) => ({
+    ...parseItemRow(row),
+    previewThumbPaths: JSON.parse(row.previewThumbPaths) as string[],
+  }));
+}
+
+export function listChildIds(executor: SqlExecutor, parentId: string | null): Promise<string[]> {
+  return selectValues(
+    executor,
+    'SELECT id FROM items WHERE effective_parent_id IS ? AND is_active = 1',
+    [parentId],
+  );
+}
+
+/** Containers that hold something come first. */
+export function listChildContainers(
+  executor: SqlExecutor,
+  parentId: string | null,
+  page: Page,
+): Promise<Item[]> {
+  return selectItems(
+    executor,
+    `FROM items WHERE effective_parent_id IS ? AND is_active = 1 AND is_container = 1
+     ORDER BY child_count = 0, sort_name, row_id LIMIT ? OFFSET ?`,
+    [parentId, page.limit, page.offset],
+  );
+}
+
+export function listRepairedItems(executor: SqlExecutor): Promise<Item[]> {
+  return selectItems(executor, 'FROM items WHERE repair_reason IS NOT NULL');
+}
+
+/** The most recently discarded item comes first. */
+export function listDiscardedItems(executor: SqlExecutor, page: Page): Promise<Item[]> {
+  return selectItems(
+    executor,
+    `FROM items WHERE ${IS_DISCARDED} ORDER BY updated_at DESC, row_id DESC LIMIT ? OFFSET ?`,
+    [page.limit, page.offset],
+  );
+}
+
+export function countDiscardedItems(executor: SqlExecutor): Promise<number> {
+  return selectNumber(executor, `SELECT count(*) FROM items WHERE ${IS_DISCARDED}`);
+}
+
+/** With `includesUnpushedTombstones`, a deleted item keeps its images until it is pushed. */
+export async function listItemImagePaths(
+  executor: SqlExecutor,
+  { includesUnpushedTombstones }: { includesUnpushedTombstones: boolean },
+): Promise<string[]> {
+  const rows = await executor.execute<Pick<Item, 'photoPath' | 'thumbPath'>>(
+    `SELECT photo_path AS photoPath, thumb_path AS thumbPath FROM items
+     WHERE deleted_at IS NULL OR (? AND is_dirty = 1)`,
+    [Number(includesUnpushedTombstones)],
+  );
+  return rows.flatMap(listImagePaths);
+}

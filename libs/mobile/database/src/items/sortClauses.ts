@@ -1,0 +1,6 @@
+import type { SortOrder } from '@snipstow/domain';
+
+export const SORT_CLAUSES = {
+  newest: 'ORDER BY items.created_at DESC, items.row_id DESC',
+  name: 'ORDER BY items.sort_name, items.row_id',
+} satisfies Record<SortOrder, string>;

@@ -1,0 +1,91 @@
+import type { SqlExecutor } from '@snipstow/core';
+import { MAX_MOVE_BATCH_COUNT, type Item, type MoveBatch, type MoveEntry } from '@snipstow/domain';
+import { selectItems } from '../items/itemRows';
+import type { Page } from '../page';
+
+const RECENT_DESTINATION_COUNT = 6;
+const RECENT_ITEM_COUNT = 20;
+
+export interface StoredMoveBatch extends MoveBatch {
+  isUndone: boolean;
+  /** Null for the top level. */
+  destinationName: string | null;
+  /** The thumbnail of one moved item. */
+  thumbPath: string | null;
+}
+
+/** Also deletes the batches beyond MAX_MOVE_BATCH_COUNT. */
+export async function insertMoveBatch(
+  executor: SqlExecutor,
+  batch: MoveBatch,
+  entries: readonly MoveEntry[],
+): Promise<void> {
+  await executor.execute(
+    'INSERT INTO move_batches (id, created_at, destination_id) VALUES (?, ?, ?)',
+    [batch.id, batch.createdAt, batch.destinationId],
+  );
+  await executor.execute(
+    `INSERT INTO move_entries (batch_id, item_id, from_parent_id, to_parent_id)
+     SELECT ?, value ->> 'itemId', value ->> 'fromParentId', value ->> 'toParentId'
+     FROM json_each(?)`,
+    [batch.id, JSON.stringify(entries)],
+  );
+  await executor.execute(
+    `DELETE FROM move_batches
+     WHERE sequence_number <= (SELECT max(sequence_number) FROM move_batches) - ?`,
+    [MAX_MOVE_BATCH_COUNT],
+  );
+}
+
+/** The newest batch comes first. */
+export async function listMoveBatches(executor: SqlExecutor): Promise<StoredMoveBatch[]> {
+  const rows = await executor.execute<Omit<StoredMoveBatch, 'isUndone'> & { isUndone: number }>(
+    `SELECT batch.id, batch.created_at AS createdAt, batch.destination_id AS destinationId,
+       batch.undone AS isUndone, destination.name AS destinationName,
+       (SELECT count(*) FROM move_entries WHERE batch_id = batch.id) AS itemCount,
+       (SELECT items.thumb_path FROM move_entries CROSS JOIN items ON items.id = item_id
+        WHERE batch_id = batch.id AND items.thumb_path IS NOT NULL AND items.deleted_at IS NULL
+        LIMIT 1) AS thumbPath
+     FROM move_batches AS batch
+     LEFT JOIN items AS destination ON destination.id = batch.destination_id
+     ORDER BY batch.sequence_number DESC`,
+  );
+  return rows.map((row) => ({ ...row, isUndone: row.isUndone === 1 }));
+}
+
+/** Returns the entries whose item is active and still where the batch put it. */
+export function listEntriesAtDestination(
+  executor: SqlExecutor,
+  batchId: string,
+  page: Page,
+): Promise<MoveEntry[]> {
+  return executor.execute(
+    `SELECT item_id AS itemId, from_parent_id AS fromParentId, to_parent_id AS toParentId
+     FROM move_entries CROSS JOIN items ON items.id = item_id
+     WHERE batch_id = ? AND items.is_active = 1 AND items.effective_parent_id IS to_parent_id
+     LIMIT ? OFFSET ?`,
+    [batchId, page.limit, page.offset],
+  );
+}
+
+export async function markBatchUndone(executor: SqlExecutor, batchId: string): Promise<void> {
+  await executor.execute('UPDATE move_batches SET undone = 1 WHERE id = ?', [batchId]);
+}
+
+/** Returns the containers that most recently received a moved or a new item. */
+export function listRecentDestinations(executor: SqlExecutor): Promise<Item[]> {
+  return selectItems(
+    executor,
+    `FROM (
+       SELECT destination_id AS id, created_at FROM move_batches
+       UNION ALL
+       SELECT * FROM (
+         SELECT effective_parent_id, created_at FROM items WHERE is_active = 1
+         ORDER BY created_at DESC LIMIT ${RECENT_ITEM_COUNT}
+       )
+     ) AS usage
+     CROSS JOIN items ON items.id = usage.id
+     WHERE items.is_active = 1 AND items.is_container = 1
+     GROUP BY items.id ORDER BY max(usage.created_at) DESC LIMIT ${RECENT_DESTINATION_COUNT}`,
+  );
+}
