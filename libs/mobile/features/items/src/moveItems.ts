@@ -1,0 +1,71 @@
+import type { SqlExecutor } from '@snipstow/core';
+import { insertMoveBatch, listRepairedItems } from '@snipstow/database';
+import { assertValidMove, type LocatedItem, type MoveBatch } from '@snipstow/domain';
+import { loadDestination, loadMovedSubtrees } from './destinations';
+import { runItemTransaction, saveItemEdits, type ItemServices } from './itemTransaction';
+import { listLocatedItems } from './readItems';
+
+/**
+ * Makes the top level the stored parent of items that repair put there for a cycle or for depth.
+ * Otherwise the user's next move could make their old parent valid and relocate them unasked.
+ */
+export async function detachRepairedItems(
+  services: ItemServices,
+  transaction: SqlExecutor,
+): Promise<void> {
+  const edits = (await listRepairedItems(transaction))
+    .filter((item) => item.repairReason !== 'invalidParent')
+    .map((item) => ({ item, changes: { parentId: null } }));
+  await saveItemEdits(services, transaction, edits);
+}
+
+function selectTopmostItems(items: readonly LocatedItem[]): LocatedItem[] {
+  const itemIds = new Set(items.map((item) => item.id));
+  return items.filter((item) => !item.path.some((ancestor) => itemIds.has(ancestor.id)));
+}
+
+export async function moveItemsInTransaction(
+  services: ItemServices,
+  transaction: SqlExecutor,
+  itemIds: readonly string[],
+  destinationId: string | null,
+): Promise<MoveBatch> {
+  await detachRepairedItems(services, transaction);
+  assertValidMove(
+    await loadMovedSubtrees(transaction, itemIds),
+    await loadDestination(transaction, destinationId),
+  );
+
+  const items = selectTopmostItems(await listLocatedItems(transaction, itemIds));
+  const edits = items
+    .filter((item) => item.parentId !== destinationId)
+    .map((item) => ({ item, changes: { parentId: destinationId } }));
+  await saveItemEdits(services, transaction, edits);
+
+  const entries = items
+    .filter((item) => item.effectiveParentId !== destinationId)
+    .map((item) => ({
+      itemId: item.id,
+      fromParentId: item.effectiveParentId,
+      toParentId: destinationId,
+    }));
+  const batch: MoveBatch = {
+    id: services.idGenerator.generateId(),
+    createdAt: services.clock.getTime(),
+    destinationId,
+    itemCount: entries.length,
+  };
+  if (entries.length > 0) await insertMoveBatch(transaction, batch, entries);
+  return batch;
+}
+
+/** Moves all items or none. A batch with `itemCount` 0 is not kept in the history. */
+export function moveItems(
+  services: ItemServices,
+  itemIds: readonly string[],
+  destinationId: string | null,
+): Promise<MoveBatch> {
+  return runItemTransaction(services, (transaction) =>
+    moveItemsInTransaction(services, transaction, itemIds, destinationId),
+  );
+}
