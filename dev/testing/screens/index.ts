@@ -1,0 +1,2 @@
+export { advanceTimers, completeAnimations } from './advanceTimers';
+export { renderApp } from './renderApp';
