@@ -7,6 +7,7 @@ import type {
   SkPaint,
   TileMode,
 } from '@shopify/react-native-skia';
+import type { ImageSize } from '@snipstow/core';
 
 export type SkiaApi = typeof Skia;
 
@@ -48,11 +49,11 @@ export function runInDrawingContext<Result>(
 /** Draws on a transparent CPU surface, which also works while the app is in the background. */
 export function drawToImage(
   { skia, addDisposable }: DrawingContext,
-  sideLength: number,
+  { width, height }: ImageSize,
   drawContent: (canvas: SkCanvas) => void,
 ): SkImage {
-  const surface = skia.Surface.Make(sideLength, sideLength);
-  if (surface === null) throw new Error(`Surface.Make failed for sideLength ${sideLength}`);
+  const surface = skia.Surface.Make(width, height);
+  if (surface === null) throw new Error(`Surface.Make failed for ${width} x ${height}`);
   drawContent(addDisposable(surface).getCanvas());
   return addDisposable(surface.makeImageSnapshot());
 }

@@ -1,29 +1,21 @@
-import type { AlphaType, ColorType, SkImage, SkRect } from '@shopify/react-native-skia';
+import type { SkImage, SkRect } from '@shopify/react-native-skia';
 import { CutoutError } from '@snipstow/core';
 import { createImagePaint, drawToImage, type DrawingContext } from './drawing';
+import { readPremultipliedPixels } from './pixels';
 
 // The scan runs on the JavaScript thread, so it reads a reduced copy instead of 2.5 million pixels.
 const SCAN_SIZE = 320;
 const MIN_SUBJECT_ALPHA = 48;
 
-const COLOR_TYPE_RGBA_8888 = 4 as ColorType.RGBA_8888;
-const ALPHA_TYPE_PREMULTIPLIED = 2 as AlphaType.Premul;
-
 /** Returns the bounding box of the visible pixels, in the coordinates of `cutout`. */
 export function findSubjectBounds(context: DrawingContext, cutout: SkImage): SkRect {
   const cutoutBounds = { x: 0, y: 0, width: cutout.width(), height: cutout.height() };
   const scale = SCAN_SIZE / Math.max(cutoutBounds.width, cutoutBounds.height);
-  const reducedCutout = drawToImage(context, SCAN_SIZE, (canvas) => {
+  const reducedCutout = drawToImage(context, { width: SCAN_SIZE, height: SCAN_SIZE }, (canvas) => {
     canvas.scale(scale, scale);
     canvas.drawRect(cutoutBounds, createImagePaint(context, cutout));
   });
-  const pixels = reducedCutout.readPixels(0, 0, {
-    width: SCAN_SIZE,
-    height: SCAN_SIZE,
-    colorType: COLOR_TYPE_RGBA_8888,
-    alphaType: ALPHA_TYPE_PREMULTIPLIED,
-  });
-  if (pixels === null) throw new Error('readPixels returned null for the reduced cutout');
+  const pixels = readPremultipliedPixels(reducedCutout);
 
   let [left, top, right, bottom] = [SCAN_SIZE, SCAN_SIZE, 0, 0];
   for (let y = 0; y < SCAN_SIZE; y += 1) {

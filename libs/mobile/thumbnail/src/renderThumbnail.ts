@@ -1,5 +1,5 @@
 import type { SkImage, SkImageFilter, SkPaint, SkRect } from '@shopify/react-native-skia';
-import { PhotoError, type ThumbnailStyle } from '@snipstow/core';
+import type { ThumbnailStyle } from '@snipstow/core';
 import {
   createImagePaint,
   drawToImage,
@@ -9,8 +9,9 @@ import {
   type SkiaApi,
 } from './drawing';
 import { findSubjectBounds } from './findSubjectBounds';
+import { decodeImage } from './pixels';
 
-const THUMBNAIL_SIZE = 512;
+const THUMBNAIL_SIZE = { width: 512, height: 512 };
 
 // A square looks larger than a cutout of the same width, so the crop is a little smaller.
 const CONTENT_LAYOUTS = {
@@ -48,7 +49,7 @@ function drawContent(context: DrawingContext, source: SkImage, style: ThumbnailS
   const scale = size / Math.max(bounds.width, bounds.height);
 
   return drawToImage(context, THUMBNAIL_SIZE, (canvas) => {
-    canvas.translate(THUMBNAIL_SIZE / 2, THUMBNAIL_SIZE / 2);
+    canvas.translate(THUMBNAIL_SIZE.width / 2, THUMBNAIL_SIZE.height / 2);
     canvas.scale(scale, scale);
     canvas.translate(-bounds.x - bounds.width / 2, -bounds.y - bounds.height / 2);
     canvas.drawRRect(
@@ -115,12 +116,7 @@ export function renderThumbnail(
   style: ThumbnailStyle,
 ): Uint8Array {
   return runInDrawingContext(skia, (context) => {
-    const sourceData = context.addDisposable(skia.Data.fromBytes(sourceBytes));
-    const source = skia.Image.MakeImageFromEncoded(sourceData);
-    if (source === null) {
-      throw new PhotoError('photoUnreadable', `cannot decode ${sourceBytes.length} sourceBytes`);
-    }
-    const content = drawContent(context, context.addDisposable(source), style);
+    const content = drawContent(context, decodeImage(context, sourceBytes), style);
     return drawLayers(context, content, drawOutline(context, content)).encodeToBytes();
   });
 }
