@@ -1,11 +1,6 @@
 import { CutoutError, type Cutout } from '@snipstow/core';
-import {
-  drawEncodedImage,
-  getSize,
-  readImageFile,
-  writeTemporaryImage,
-  type ImagingDependencies,
-} from './canvasImages';
+import { writeTemporaryFile } from '../temporaryFile';
+import { drawEncodedImage, getSize, readImageFile, type ImagingDependencies } from './canvasImages';
 import { findSubjectRegions, type Bitmap, type SubjectRegion } from './findSubjectRegions';
 
 /** Cuts subjects out of a uniform background, and finds no subject in any other photo. */
@@ -36,7 +31,7 @@ export function createBackgroundRemovalCutout(dependencies: ImagingDependencies)
     const bytes = drawEncodedImage(canvasKit, bitmap, 'png', (canvas) => {
       canvas.writePixels(new Uint8Array(subjectPixels.buffer), bitmap.width, bitmap.height, 0, 0);
     });
-    return writeTemporaryImage(dependencies, 'png', bytes);
+    return writeTemporaryFile(dependencies, bytes, 'png');
   }
 
   return {

@@ -1,12 +1,7 @@
 import type { ImageProcessor, JpegOptions } from '@snipstow/core';
 import type { CanvasKit, Image } from 'canvaskit-wasm';
-import {
-  drawEncodedImage,
-  getSize,
-  readImageFile,
-  writeTemporaryImage,
-  type ImagingDependencies,
-} from './canvasImages';
+import { writeTemporaryFile } from '../temporaryFile';
+import { drawEncodedImage, getSize, readImageFile, type ImagingDependencies } from './canvasImages';
 
 function drawJpeg(canvasKit: CanvasKit, image: Image, options: JpegOptions): Uint8Array {
   const { crop = { x: 0, y: 0, ...getSize(image) }, maxDimension = Infinity } = options;
@@ -36,7 +31,7 @@ export function createCanvasImageProcessor(dependencies: ImagingDependencies): I
       const bytes = await readImageFile(dependencies, sourcePath, (image) =>
         drawJpeg(dependencies.canvasKit, image, options),
       );
-      return writeTemporaryImage(dependencies, 'jpg', bytes);
+      return writeTemporaryFile(dependencies, bytes, 'jpg');
     },
   };
 }

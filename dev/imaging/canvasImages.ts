@@ -1,12 +1,10 @@
-import { PhotoError, type IdGenerator, type ImageSize } from '@snipstow/core';
+import { PhotoError, type ImageSize } from '@snipstow/core';
 import type { Canvas, CanvasKit, Image } from 'canvaskit-wasm';
-import type { MemoryFileStore } from '../memoryFileStore';
+import type { TemporaryFileServices } from '../temporaryFile';
 
-export interface ImagingDependencies {
+export interface ImagingDependencies extends TemporaryFileServices {
   /** The `bin/full` build. The default build cannot encode JPEG. */
   canvasKit: CanvasKit;
-  fileStore: MemoryFileStore;
-  idGenerator: IdGenerator;
 }
 
 export type ImageExtension = 'jpg' | 'png';
@@ -48,14 +46,4 @@ export function drawEncodedImage(
   surface.dispose();
   if (bytes === null) throw new Error(`this CanvasKit build cannot encode extension ${extension}`);
   return bytes;
-}
-
-export async function writeTemporaryImage(
-  { fileStore, idGenerator }: ImagingDependencies,
-  extension: ImageExtension,
-  bytes: Uint8Array,
-): Promise<string> {
-  const path = `${fileStore.cacheDirectory}/${idGenerator.generateId()}.${extension}`;
-  await fileStore.writeFileBytes(path, bytes);
-  return path;
 }

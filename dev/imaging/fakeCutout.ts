@@ -1,10 +1,6 @@
 import { CutoutError, type Cutout, type CutoutErrorCode, type ImageSize } from '@snipstow/core';
-import {
-  getSize,
-  readImageFile,
-  writeTemporaryImage,
-  type ImagingDependencies,
-} from './canvasImages';
+import { writeTemporaryFile } from '../temporaryFile';
+import { getSize, readImageFile, type ImagingDependencies } from './canvasImages';
 import { createTestPhoto, listSubjectBounds } from './testPhoto';
 
 export interface FakeCutout extends Cutout {
@@ -35,7 +31,7 @@ export function createFakeCutout(dependencies: ImagingDependencies): FakeCutout 
   function writePng({ width, height }: ImageSize, subjectCount: number): Promise<string> {
     const options = { width, height, subjectCount, extension: 'png' } as const;
     const bytes = createTestPhoto(dependencies.canvasKit, options);
-    return writeTemporaryImage(dependencies, 'png', bytes);
+    return writeTemporaryFile(dependencies, bytes, 'png');
   }
 
   return {

@@ -1,1 +1,2 @@
 export * from './draftRepository';
+export * from './listSiblingNames';

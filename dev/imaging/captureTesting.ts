@@ -1,0 +1,69 @@
+import { resolveImagePath, type ImageSize } from '@snipstow/core';
+import { listChildren, listDraftImagePaths, listItemImagePaths } from '@snipstow/database';
+import type { Item } from '@snipstow/domain';
+import {
+  createCaptureServices,
+  type CaptureServices,
+  type PhotoSource,
+} from '@snipstow/feature-capture';
+import { createItemInTransaction } from '@snipstow/feature-items';
+import { writeTemporaryFile } from '../temporaryFile';
+import { createTestServices, type TestServices } from '../testing/createTestServices';
+import { createTestPhoto, type TestPhotoOptions } from './testPhoto';
+
+export type CaptureTestServices = TestServices & CaptureServices;
+
+/** A thumbnail is a copy of its source here, because CanvasKit takes 0.4 s to render one. */
+export async function createCaptureTestServices(): Promise<CaptureTestServices> {
+  const services = await createTestServices();
+  services.thumbnailRenderer.renderToFile = (sourcePath, _style, outputPath) =>
+    services.fileStore.copyFile(sourcePath, outputPath);
+  return createCaptureServices(services);
+}
+
+/** Each element of `photos` is a file's bytes or the options of a generated photo. */
+export function createPhotoSource(
+  services: TestServices,
+  photos: (Uint8Array | TestPhotoOptions)[] = [{}],
+): PhotoSource {
+  const files = photos.map((photo) =>
+    ArrayBuffer.isView(photo) ? photo : createTestPhoto(services.canvasKit, photo),
+  );
+  return () => Promise.all(files.map((bytes) => writeTemporaryFile(services, bytes, 'jpg')));
+}
+
+export async function insertUnnamedItems(services: TestServices, itemCount: number): Promise<void> {
+  await services.database.runTransaction(async (transaction) => {
+    for (let index = 0; index < itemCount; index += 1) {
+      await createItemInTransaction(services, transaction, {});
+    }
+  });
+  services.clock.advanceTime(1);
+}
+
+/** Lists the children that have a photo, oldest first. */
+export async function listCapturedItems(
+  { database }: TestServices,
+  parentId: string | null = null,
+): Promise<Item[]> {
+  const children = await listChildren(database, parentId, 'newest', { offset: 0, limit: 1000 });
+  return children.filter((item) => item.photoPath !== null).reverse();
+}
+
+export function getStoredImageSize(services: TestServices, imagePath: string): Promise<ImageSize> {
+  return services.imageProcessor.getImageSize(resolveImagePath(services.fileStore, imagePath));
+}
+
+/** Lists the temporary files, and the image files that no item or draft references. */
+export async function listUnreferencedFiles({
+  database,
+  fileStore,
+}: TestServices): Promise<string[]> {
+  const referencedPaths = [
+    ...(await listDraftImagePaths(database)),
+    ...(await listItemImagePaths(database, { includesUnpushedTombstones: false })),
+  ].map((imagePath) => resolveImagePath(fileStore, imagePath));
+  return [fileStore.dataDirectory, fileStore.cacheDirectory]
+    .flatMap(fileStore.listFilePaths)
+    .filter((path) => !referencedPaths.includes(path));
+}

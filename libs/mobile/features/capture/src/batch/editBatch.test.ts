@@ -1,0 +1,61 @@
+import {
+  createCaptureTestServices,
+  createPhotoSource,
+  listCapturedItems,
+  listUnreferencedFiles,
+} from '@snipstow/dev/imaging/captureTesting';
+import { captureBatchPhotos } from '../capturePhotos';
+import { waitForQueue } from './batchQueue';
+import { removeEntry, setEntryStyle, tagBatch } from './editBatch';
+
+let services;
+
+beforeEach(async () => {
+  services = await createCaptureTestServices();
+});
+
+function queueTwoPhotos() {
+  return captureBatchPhotos(services, createPhotoSource(services, [{}, {}]), null);
+}
+
+function getEntry(index) {
+  return services.batchStore.getState().entries[index];
+}
+
+it.each([
+  ['is being processed', 0],
+  ['is still waiting', 1],
+])('removes a photo that %s, with its files', async (_title, index) => {
+  await queueTwoPhotos();
+
+  await removeEntry(services, getEntry(index).id);
+  await waitForQueue(services);
+
+  expect(await listCapturedItems(services)).toHaveLength(1);
+  expect(services.batchStore.getState().entries).toHaveLength(1);
+  expect(services.fileStore.listFilePaths('/data')).toHaveLength(2);
+});
+
+it('switches a saved photo to the full photo and deletes its cutout', async () => {
+  await queueTwoPhotos();
+  await waitForQueue(services);
+
+  await setEntryStyle(services, getEntry(0), 'crop');
+
+  expect(await listCapturedItems(services)).toMatchObject([
+    { cutoutUsed: false },
+    { cutoutUsed: true },
+  ]);
+  expect(await listUnreferencedFiles(services)).toEqual([]);
+});
+
+it('tags the photos that are still queued too', async () => {
+  await queueTwoPhotos();
+
+  await tagBatch(services, ['winter']);
+
+  expect(await listCapturedItems(services)).toMatchObject([
+    { tagNames: ['winter'] },
+    { tagNames: ['winter'] },
+  ]);
+});

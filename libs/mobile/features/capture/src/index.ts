@@ -1,0 +1,3 @@
+export { CaptureProvider } from './CaptureProvider';
+export type { PhotoSource } from './capturePhotos';
+export { createCaptureServices, type CaptureServices } from './captureServices';
