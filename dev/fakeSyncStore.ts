@@ -8,9 +8,9 @@ import {
 } from '@snipstow/core';
 import type { MemoryFileStore } from './memoryFileStore';
 
-const DEFAULT_ACCOUNT_ID = 'test-account';
+export const DEFAULT_ACCOUNT_ID = 'test-account';
 const DEFAULT_PAGE_SIZE = 200;
-const RETRY_AFTER_MS = 60_000;
+export const RETRY_AFTER_MS = 60_000;
 
 interface FakeAccount {
   /** Counts erasures. */
@@ -114,7 +114,7 @@ function readPage(account: FakeAccount, since: string | null, pageSize: number):
   };
 }
 
-async function hangUntilAborted({ signal }: SyncCallOptions): Promise<never> {
+export async function hangUntilAborted(signal: AbortSignal): Promise<never> {
   if (!signal.aborted) await new Promise((resolve) => signal.addEventListener('abort', resolve));
   throw new SyncError('offline', 'the call was aborted');
 }
@@ -133,7 +133,7 @@ export function createFakeSyncStore(
 
   async function startCall(call: FakeSyncCall, options: SyncCallOptions): Promise<void> {
     calls.push(call);
-    if (mode === 'hang') await hangUntilAborted(options);
+    if (mode === 'hang') await hangUntilAborted(options.signal);
     const isRejectedAsSignedOut = mode === 'signedOut' && call.method !== 'signedIn';
     const code = isRejectedAsSignedOut ? 'signedOut' : ERROR_CODE_BY_MODE[mode];
     if (code === undefined) return;
@@ -163,7 +163,7 @@ export function createFakeSyncStore(
       throw new SyncError('quotaExceeded', `${call.method} failed in mode ${mode}`);
     }
     await applyWrite(account);
-    if (mode === 'hangAfterWrite') await hangUntilAborted(options);
+    if (mode === 'hangAfterWrite') await hangUntilAborted(options.signal);
   }
 
   return {

@@ -1,0 +1,28 @@
+import { File } from 'expo-file-system';
+import { fetch } from 'expo/fetch';
+import { toFileUri } from '../../fileUri';
+import { runFileWrite } from '../../runFileWrite';
+import { encodeText, type HttpTransport } from './http';
+
+export function createExpoTransport(): HttpTransport {
+  return {
+    fetch: (url, init) =>
+      fetch(url, { ...init, body: init.body?.slice().buffer, credentials: 'omit' }),
+
+    async uploadFile(url, sourcePath, { headers, signal, onActivity }) {
+      const result = await new File(toFileUri(sourcePath)).upload(url, {
+        httpMethod: 'PUT',
+        headers,
+        signal,
+        onProgress: onActivity,
+      });
+      return {
+        status: result.status,
+        headers: new Headers(result.headers),
+        body: encodeText(result.body),
+      };
+    },
+
+    writeFile: (path, bytes) => runFileWrite(() => new File(toFileUri(path)).write(bytes)),
+  };
+}
