@@ -1,12 +1,17 @@
 /* global afterEach */
 const { format } = require('node:util');
 
+// react-native-modal imports InteractionManager.
+const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
+
 // A test that expects a message replaces the method with `jest.spyOn(...).mockImplementation()`.
 const consoleErrors = [];
 
 for (const method of ['error', 'warn']) {
   console[method] = (...values) => {
-    consoleErrors.push(new Error(`Unexpected console.${method}: ${format(...values)}`));
+    const message = format(...values);
+    if (LIBRARY_WARNING.test(message)) return;
+    consoleErrors.push(new Error(`Unexpected console.${method}: ${message}`));
   };
 }
 

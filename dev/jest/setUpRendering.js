@@ -17,19 +17,21 @@ function emitLayoutEvents({ ScrollView, StyleSheet, View }) {
     this.props.onLayout({ nativeEvent: { layout }, persist() {} });
   };
   ScrollView.prototype.componentDidMount = function emitContentSize() {
-    this.props.onContentSizeChange?.(WINDOW.width, CONTENT_HEIGHT);
+    setTimeout(() => this.props.onContentSizeChange?.(WINDOW.width, CONTENT_HEIGHT));
   };
+  // A sheet identifies its scroll view by the tag that `findNodeHandle` returns.
+  ScrollView.prototype._nativeTag = 1;
 }
 
 /** With fake timers, `findBy` queries skip through animations and ignore the machine's load. */
 function setUpRendering() {
-  jest.useFakeTimers({ doNotFake: ['nextTick'] });
-
   const reactNative = require('react-native');
   const { act, cleanup, configure } = require('@testing-library/react-native');
   require('react-native-reanimated').setUpTests();
   emitLayoutEvents(reactNative);
   configure({ asyncUtilTimeout: 3000 });
+  // Last, because importing Testing Library or Reanimated replaces the installed timer functions.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
   beforeEach(() => reactNative.Dimensions.set({ window: WINDOW, screen: WINDOW }));
 

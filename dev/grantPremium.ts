@@ -1,5 +1,5 @@
 import type { Services } from '@snipstow/core';
-import { PREMIUM_PRODUCT, type FakeBilling } from '../fakeBilling';
+import { PREMIUM_PRODUCT, type FakeBilling } from './fakeBilling';
 
 /** Sets both the store's answer and the entitlement that the app last verified. */
 export function grantPremium(

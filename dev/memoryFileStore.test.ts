@@ -1,0 +1,38 @@
+import { createMemoryFileStore } from './memoryFileStore';
+
+const BYTES = Uint8Array.of(1, 2, 3);
+
+it('rejects a write into a missing directory', async () => {
+  const fileStore = createMemoryFileStore();
+
+  await expect(fileStore.writeFileBytes('/data/missing/a', BYTES)).rejects.toThrow('ENOENT');
+});
+
+it.each(['copyFile', 'moveFile'])('rejects %s onto an existing file', async (method) => {
+  const fileStore = createMemoryFileStore();
+  await fileStore.writeFileBytes('/cache/a', BYTES);
+  await fileStore.writeFileBytes('/data/a', BYTES);
+
+  await expect(fileStore[method]('/cache/a', '/data/a')).rejects.toThrow('EEXIST');
+});
+
+it('rejects the write that exceeds the free space', async () => {
+  const fileStore = createMemoryFileStore();
+  fileStore.setFreeByteCount(5);
+  await fileStore.writeFileBytes('/data/a', BYTES);
+
+  await expect(fileStore.writeFileBytes('/data/b', BYTES)).rejects.toMatchObject({
+    code: 'storageFull',
+  });
+});
+
+it('deletes a directory with its descendants', async () => {
+  const fileStore = createMemoryFileStore();
+  await fileStore.createDirectory('/data/a/b');
+  await fileStore.writeFileBytes('/data/a/b/c', BYTES);
+  await fileStore.writeFileBytes('/data/ab', BYTES);
+
+  await fileStore.deletePath('/data/a');
+
+  expect(fileStore.listFilePaths('/data')).toEqual(['/data/ab']);
+});
