@@ -1,0 +1,14 @@
+<resources>
+  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="colorAccent">@color/accent</item>
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:navigationBarColor">@android:color/transparent</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:windowBackground">@color/window_background</item>
+    <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
+  </style>
+
+  <style name="LaunchTheme" parent="AppTheme">
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+  </style>
+</resources>
