@@ -1,0 +1,78 @@
+// Usage: tsx generatePictures.ts <outputDirectory> <shardIndex> <shardCount>
+import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
+import { renderThumbnail } from '@snipstow/thumbnail';
+import type { CanvasKit } from 'canvaskit-wasm';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { drawEncodedImage } from '../imaging/canvasImages';
+import { loadCanvasKit } from '../wasm/loadCanvasKit';
+import { PICTURE_EMOJIS, type PictureFileName, type PictureName } from './pictures';
+
+type SceneObject = [name: PictureName, centerX: number, centerY: number, size: number];
+
+const PHOTO_SIZE = { width: 720, height: 960 };
+const BACKGROUND_COLOR = '#C5D6CF';
+
+const FOUR_OBJECTS: SceneObject[] = [
+  ['teddyBear', 250, 360, 200],
+  ['cap', 470, 360, 200],
+  ['key', 250, 590, 200],
+  ['battery', 470, 590, 200],
+];
+
+// Objects that cross the photo's border leave no uniform background to remove.
+const CLUTTERED_OBJECTS: SceneObject[] = [
+  ['cabinet', 130, 230, 620],
+  ['books', 600, 170, 480],
+  ['box', 570, 620, 620],
+  ['basket', 150, 800, 560],
+];
+
+function readEmoji(name: PictureName): Uint8Array {
+  const codePoints = [...PICTURE_EMOJIS[name]].map((symbol) => symbol.codePointAt(0)?.toString(16));
+  return readFileSync(
+    require.resolve(`@lobehub/fluent-emoji-3d/assets/${codePoints.join('-')}.webp`),
+  );
+}
+
+function renderPhoto(canvasKit: CanvasKit, objects: SceneObject[]): Uint8Array {
+  return drawEncodedImage(canvasKit, PHOTO_SIZE, 'jpg', (canvas) => {
+    canvas.clear(canvasKit.parseColorString(BACKGROUND_COLOR));
+    for (const [name, centerX, centerY, size] of objects) {
+      const image = canvasKit.MakeImageFromEncoded(readEmoji(name));
+      if (image === null) throw new Error(`cannot decode the emoji for name ${name}`);
+      canvas.save();
+      canvas.translate(centerX - size / 2, centerY - size / 2);
+      canvas.scale(size / image.width(), size / image.height());
+      canvas.drawImageOptions(image, 0, 0, canvasKit.FilterMode.Linear, canvasKit.MipmapMode.None);
+      canvas.restore();
+      image.delete();
+    }
+  });
+}
+
+async function generatePictures(
+  outputDirectory: string,
+  shardIndex: number,
+  shardCount: number,
+): Promise<void> {
+  const canvasKit = await loadCanvasKit();
+  const skia = JsiSkApi(canvasKit);
+  const names = Object.keys(PICTURE_EMOJIS) as PictureName[];
+
+  function writePicture(fileName: PictureFileName, bytes: Uint8Array): void {
+    writeFileSync(join(outputDirectory, fileName), bytes);
+  }
+
+  for (const name of names.filter((_name, index) => index % shardCount === shardIndex)) {
+    writePicture(`${name}.png`, renderThumbnail(skia, readEmoji(name), 'cutout'));
+    writePicture(`${name}.jpg`, renderPhoto(canvasKit, [[name, 360, 480, 420]]));
+  }
+  if (shardIndex === 0) {
+    writePicture('fourObjects.jpg', renderPhoto(canvasKit, FOUR_OBJECTS));
+    writePicture('noSubject.jpg', renderPhoto(canvasKit, CLUTTERED_OBJECTS));
+  }
+}
+
+const [outputDirectory = '.', shardIndex = 0, shardCount = 1] = process.argv.slice(2);
+void generatePictures(outputDirectory, Number(shardIndex), Number(shardCount));

@@ -1,0 +1,43 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
+const GENERATOR_PATH = 'dev/samples/generatePictures.ts';
+const INPUT_PATHS = [
+  GENERATOR_PATH,
+  'dev/samples/pictures.ts',
+  'libs/mobile/thumbnail/src/renderThumbnail.ts',
+];
+const MAX_SHARD_COUNT = 8;
+
+async function runGenerator(outputDirectory: string): Promise<void> {
+  const shardCount = Math.min(availableParallelism(), MAX_SHARD_COUNT);
+  const shards = Array.from({ length: shardCount }, (_value, shardIndex) =>
+    promisify(execFile)(
+      process.execPath,
+      ['--import', 'tsx', GENERATOR_PATH, outputDirectory, `${shardIndex}`, `${shardCount}`],
+      { cwd: ROOT_DIRECTORY },
+    ),
+  );
+  await Promise.all(shards);
+}
+
+/** Returns the cached directory of sample pictures, and renders them if their inputs changed. */
+export async function preparePictureDirectory(): Promise<string> {
+  const hash = createHash('sha1');
+  INPUT_PATHS.forEach((path) => hash.update(readFileSync(join(ROOT_DIRECTORY, path))));
+  const directory = join(ROOT_DIRECTORY, 'node_modules/.cache/sample-pictures', hash.digest('hex'));
+  const completionMarkerPath = join(directory, '.complete');
+
+  if (!existsSync(completionMarkerPath)) {
+    console.log('Rendering the sample pictures. Later starts reuse them.');
+    mkdirSync(directory, { recursive: true });
+    await runGenerator(directory);
+    writeFileSync(completionMarkerPath, '');
+  }
+  return directory;
+}
