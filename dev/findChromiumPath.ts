@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Reads CHROMIUM_PATH, then searches PATH. Undefined makes Playwright use its own download. */
 export function findChromiumPath(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(delimiter);
+  const directories = String(process.env.PATH).split(delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => join(directory, name)),
   );

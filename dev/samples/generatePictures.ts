@@ -1,10 +1,11 @@
 // Usage: tsx generatePictures.ts <outputDirectory> <shardIndex> <shardCount>
-import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
-import { renderThumbnail } from '@snipstow/thumbnail';
 import type { CanvasKit } from 'canvaskit-wasm';
+import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { createImagingStandIns } from '../imaging';
 import { drawEncodedImage } from '../imaging/canvasImages';
+import { createMemoryFileStore } from '../memoryFileStore';
 import { loadCanvasKit } from '../wasm/loadCanvasKit';
 import { PICTURE_EMOJIS, type PictureFileName, type PictureName } from './pictures';
 
@@ -57,7 +58,9 @@ async function generatePictures(
   shardCount: number,
 ): Promise<void> {
   const canvasKit = await loadCanvasKit();
-  const skia = JsiSkApi(canvasKit);
+  const fileStore = createMemoryFileStore();
+  const idGenerator = { generateId: randomUUID };
+  const { thumbnailRenderer } = createImagingStandIns({ canvasKit, fileStore, idGenerator });
   const names = Object.keys(PICTURE_EMOJIS) as PictureName[];
 
   function writePicture(fileName: PictureFileName, bytes: Uint8Array): void {
@@ -65,7 +68,9 @@ async function generatePictures(
   }
 
   for (const name of names.filter((_name, index) => index % shardCount === shardIndex)) {
-    writePicture(`${name}.png`, renderThumbnail(skia, readEmoji(name), 'cutout'));
+    await fileStore.writeFileBytes('/cache/emoji', readEmoji(name));
+    await thumbnailRenderer.renderToFile('/cache/emoji', 'cutout', '/cache/thumbnail');
+    writePicture(`${name}.png`, await fileStore.readFileBytes('/cache/thumbnail'));
     writePicture(`${name}.jpg`, renderPhoto(canvasKit, [[name, 360, 480, 420]]));
   }
   if (shardIndex === 0) {

@@ -1,0 +1,47 @@
+import { createNanoEvents } from 'nanoevents';
+import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
+
+function installSetColorScheme(): void {
+  const { getColorScheme: getSystemColorScheme } = Appearance;
+  const events = createNanoEvents();
+  let overridingScheme: 'light' | 'dark' | null = null;
+
+  function emitChange(): void {
+    events.emit('change', { colorScheme: Appearance.getColorScheme() });
+  }
+
+  Appearance.addChangeListener(emitChange);
+  Object.assign(Appearance, {
+    getColorScheme: () => overridingScheme ?? getSystemColorScheme(),
+    addChangeListener: (listener: () => void) => ({ remove: events.on('change', listener) }),
+    setColorScheme(scheme: string) {
+      overridingScheme = scheme === 'light' || scheme === 'dark' ? scheme : null;
+      emitChange();
+    },
+  });
+}
+
+/** Escape acts as Android's Back button: the newest handler that returns true consumes it. */
+function installBackHandler(): void {
+  const handlers = new Set<() => unknown>();
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, handler: () => unknown) {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    },
+  });
+  // An open Modal handles this event first, and stops its propagation.
+  addEventListener('keyup', ({ key }) => {
+    if (key === 'Escape') [...handlers].reverse().some((handler) => handler());
+  });
+}
+
+/** Adds the parts of React Native that the app uses and react-native-web lacks. */
+export function installPolyfills(): void {
+  installSetColorScheme();
+  installBackHandler();
+  // BottomSheetTextInput calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // react-native-web always reports a screen reader.
+  Object.assign(AccessibilityInfo, { isScreenReaderEnabled: async () => false });
+}
