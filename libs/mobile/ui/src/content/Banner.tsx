@@ -1,0 +1,53 @@
+import { radii, spacing, tones, type Tone } from '@snipstow/design-tokens';
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+import { TextButton } from '../controls/TextButton';
+import { useIsLargeText } from '../metrics';
+import { useTheme } from '../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+export interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconComponent;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = Info,
+  action,
+}: BannerProps): React.JSX.Element {
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const { fill, text } = tones[tone];
+  const actionButton = action && (
+    <TextButton {...action} variant="label" weight="semibold" color={text} />
+  );
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
+      <View style={styles.row}>
+        <Icon icon={icon} color={text} />
+        <Text role="alert" variant="label" color={text} style={styles.message}>
+          {message}
+        </Text>
+        {!isLargeText && actionButton}
+      </View>
+      {isLargeText && actionButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'flex-end',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.control,
+  },
+  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

@@ -1,0 +1,54 @@
+import { durationsMs, radii, shadows, spacing } from '@snipstow/design-tokens';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
+import { Text } from '../content/Text';
+import { TextButton } from '../controls/TextButton';
+import { useTheme } from '../theme';
+
+const ENTERING_ANIMATION = FadeIn.duration(durationsMs.medium).reduceMotion(ReduceMotion.Never);
+
+export interface SnackbarProps {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Snackbar({ message, action }: SnackbarProps): React.JSX.Element {
+  const { colors } = useTheme();
+  const announcement = action ? `${message}. ${action.label}` : message;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <Animated.View
+      entering={ENTERING_ANIMATION}
+      style={[styles.snackbar, { backgroundColor: colors.snackbar }]}
+    >
+      <Text variant="label" color="onSnackbar" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <>
+          <Text aria-hidden variant="label" color="onSnackbar" style={styles.separator}>
+            ·
+          </Text>
+          <TextButton {...action} variant="label" weight="semibold" color="snackbarAction" />
+        </>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    boxShadow: shadows.raised,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.lg },
+  separator: { marginLeft: spacing.sm, marginRight: -spacing.xs },
+});
