@@ -1,3 +1,4 @@
+import type { Timestamp } from '@snipstow/domain';
 import type { i18n } from 'i18next';
 import { createNanoEvents, type Emitter } from 'nanoevents';
 import { createI18n } from '../i18n/createI18n';
@@ -62,6 +63,7 @@ export interface InstanceState {
   entitlementStore: EntitlementStore;
   events: Emitter<AppEvents>;
   i18n: i18n;
+  launchedAt: Timestamp;
   settingsStore: SettingsStore;
   todayStore: TodayStore;
 }
@@ -76,6 +78,7 @@ export function createServices<SuppliedAdapters extends Adapters>(
     entitlementStore: createEntitlementStore(adapters.keyValueStore),
     events: createNanoEvents<AppEvents>(),
     i18n: createI18n(),
+    launchedAt: adapters.clock.getTime(),
     settingsStore: createSettingsStore(adapters.keyValueStore),
     todayStore: createTodayStore(adapters.clock),
   };

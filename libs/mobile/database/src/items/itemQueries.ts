@@ -55,6 +55,17 @@ export function listChildIds(executor: SqlExecutor, parentId: string | null): Pr
   );
 }
 
+export function listParentIds(
+  executor: SqlExecutor,
+  itemIds: readonly string[],
+): Promise<(string | null)[]> {
+  return selectValues(
+    executor,
+    `SELECT DISTINCT effective_parent_id FROM items WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
 /** Containers that hold something come first. */
 export function listChildContainers(
   executor: SqlExecutor,

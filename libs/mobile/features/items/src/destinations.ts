@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@snipstow/core';
-import { listSubtreeSizes } from '@snipstow/database';
+import { listParentIds, listSubtreeSizes } from '@snipstow/database';
 import {
   MISSING_DESTINATION,
   toDestination,
@@ -38,4 +38,22 @@ export async function loadMovedSubtrees(
   const sizes = await listSubtreeSizes(executor, itemIds);
   const height = sizes.reduce((maxHeight, size) => Math.max(maxHeight, size.height), 1);
   return { rootIds: new Set(itemIds), height };
+}
+
+/** What the picker needs to know about the items that are about to move. */
+export interface MoveSource {
+  subtrees: MovedSubtrees;
+  /** Undefined unless all items have the same parent. */
+  commonParentId: string | null | undefined;
+}
+
+export async function loadMoveSource(
+  executor: SqlExecutor,
+  itemIds: readonly string[],
+): Promise<MoveSource> {
+  const parentIds = await listParentIds(executor, itemIds);
+  return {
+    subtrees: await loadMovedSubtrees(executor, itemIds),
+    commonParentId: parentIds.length === 1 ? parentIds[0] : undefined,
+  };
 }

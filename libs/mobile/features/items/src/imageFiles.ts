@@ -1,6 +1,6 @@
 import { isSyncActive, resolveImagePath, type Services } from '@snipstow/core';
 import { listDraftImagePaths, listItemImagePaths } from '@snipstow/database';
-import { IMAGE_DIRECTORY, type Timestamp } from '@snipstow/domain';
+import { IMAGE_DIRECTORY } from '@snipstow/domain';
 
 export type FileServices = Pick<Services, 'fileStore' | 'logger'>;
 
@@ -20,10 +20,10 @@ export async function deleteImageFiles(
 
 /** Keeps files written since `launchedAt`, because their rows may not be committed yet. */
 export async function deleteUnreferencedFiles(
-  services: FileServices & Pick<Services, 'database' | 'entitlementStore' | 'settingsStore'>,
-  launchedAt: Timestamp,
+  services: FileServices &
+    Pick<Services, 'database' | 'entitlementStore' | 'launchedAt' | 'settingsStore'>,
 ): Promise<void> {
-  const { database, fileStore } = services;
+  const { database, fileStore, launchedAt } = services;
   const files = await fileStore.listDirectory(resolveImagePath(fileStore, IMAGE_DIRECTORY));
   const includesUnpushedTombstones = isSyncActive(services);
   const referencedPaths = await database.runTransaction(async (transaction) => {

@@ -3,6 +3,7 @@ export * from './createItem';
 export * from './destinations';
 export * from './hooks/itemMutations';
 export * from './hooks/itemQueries';
+export * from './hooks/launchQueries';
 export * from './hooks/moveHooks';
 export * from './hooks/tagHooks';
 export * from './hooks/useArchiveQuery';

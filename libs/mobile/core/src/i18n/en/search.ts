@@ -1,1 +1,28 @@
-export const search = {} as const;
+export const search = {
+  placeholder: 'Name, tag or note',
+  clear: 'Clear search',
+  results: 'Results',
+  allItems: 'All items',
+  noMatches: 'No matches — try a tag or browse by picture.',
+  browseEverything: 'Browse everything',
+  filters: {
+    title: 'Filters',
+    active: 'Filters, {{count}} on',
+    everything: 'Everything',
+    containers: 'Containers',
+    containersOnly: 'Containers only',
+    needsAttention: 'Needs attention',
+    attentionThreshold: 'Attention score of {{threshold}} or more',
+    expiryTitle: 'Expiry',
+    expiry: { expired: 'Expired', expiringSoon: 'Expiring soon', none: 'No expiry date' },
+    tags: 'Tags',
+    noTags: 'Tags that you add to items show up here.',
+    clear: 'Clear all',
+    apply: 'Show items',
+  },
+  sort: {
+    title: 'Sort',
+    newest: 'Newest first',
+    name: 'By name',
+  },
+} as const;

@@ -1,8 +1,8 @@
 import { useServices } from '@snipstow/core';
 import { attachPaths, listRecentDestinations } from '@snipstow/database';
-import type { LocatedItem, MoveBatch, MovedSubtrees } from '@snipstow/domain';
+import type { LocatedItem, MoveBatch } from '@snipstow/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { loadMovedSubtrees } from '../destinations';
+import { loadMoveSource, type MoveSource } from '../destinations';
 import { listMoveHistory, undoMoveBatch, type HistoryBatch, type UndoResult } from '../moveHistory';
 import { moveItems } from '../moveItems';
 import { useArchiveQuery } from './useArchiveQuery';
@@ -17,10 +17,8 @@ export function useRecentDestinationsQuery(): UseQueryResult<LocatedItem[]> {
   );
 }
 
-export function useMovedSubtreesQuery(itemIds: readonly string[]): UseQueryResult<MovedSubtrees> {
-  return useArchiveQuery(['movedSubtrees', itemIds], (database) =>
-    loadMovedSubtrees(database, itemIds),
-  );
+export function useMoveSourceQuery(itemIds: readonly string[]): UseQueryResult<MoveSource> {
+  return useArchiveQuery(['moveSource', itemIds], (database) => loadMoveSource(database, itemIds));
 }
 
 export function useMoveItemsMutation(): UseMutationResult<

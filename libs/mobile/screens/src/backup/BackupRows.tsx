@@ -1,0 +1,3 @@
+export function BackupRows(): null {
+  return null;
+}

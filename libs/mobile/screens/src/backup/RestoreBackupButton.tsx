@@ -1,0 +1,3 @@
+export function RestoreBackupButton(): null {
+  return null;
+}

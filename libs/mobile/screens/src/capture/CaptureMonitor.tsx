@@ -1,0 +1,3 @@
+export function CaptureMonitor(): null {
+  return null;
+}

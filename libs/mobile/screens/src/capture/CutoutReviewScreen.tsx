@@ -1,0 +1,3 @@
+export function CutoutReviewScreen(): null {
+  return null;
+}

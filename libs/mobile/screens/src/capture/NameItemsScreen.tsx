@@ -1,0 +1,3 @@
+export function NameItemsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewItemScreen(): null {
+  return null;
+}

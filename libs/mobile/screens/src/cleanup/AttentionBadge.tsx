@@ -1,0 +1,3 @@
+export function AttentionBadge(): null {
+  return null;
+}

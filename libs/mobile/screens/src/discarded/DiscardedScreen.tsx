@@ -1,0 +1,3 @@
+export function DiscardedScreen(): null {
+  return null;
+}

@@ -1,0 +1,45 @@
+import type { HistoryBatch } from '@snipstow/feature-items';
+import { Chip, ListRow } from '@snipstow/ui';
+import { useTranslation } from 'react-i18next';
+import { ItemImage } from '../components/ItemImage';
+import { formatTime } from '../format/dates';
+import { getItemName } from '../format/itemText';
+import { useUndoMove } from '../move/moveFeedback';
+
+export interface MoveBatchRowProps {
+  batch: HistoryBatch;
+}
+
+/** A batch that cannot be restored is greyed out, but its Undo still reports the result. */
+export function MoveBatchRow({ batch }: MoveBatchRowProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const undoMove = useUndoMove();
+  const { destinationName, undoState } = batch;
+  const destination =
+    destinationName === null
+      ? t('organize.history.topLevel')
+      : getItemName(t, { name: destinationName });
+  const title = t('organize.history.batch', { count: batch.itemCount, destination });
+  const time = formatTime(batch.createdAt);
+
+  return (
+    <ListRow
+      leading={<ItemImage thumbPath={batch.thumbPath} size={52} />}
+      title={title}
+      subtitle={
+        undoState === 'available'
+          ? time
+          : `${time} · ${t(`organize.history.undoStates.${undoState}`)}`
+      }
+      isMuted={undoState !== 'available'}
+      detail={
+        <Chip
+          label={t('common.undo')}
+          accessibilityLabel={t('organize.history.undoBatch', { title })}
+          isDisabled={undoState === 'undone'}
+          onPress={() => undoMove(batch.id)}
+        />
+      }
+    />
+  );
+}

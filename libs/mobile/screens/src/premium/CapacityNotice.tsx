@@ -1,0 +1,3 @@
+export function CapacityNotice(): null {
+  return null;
+}

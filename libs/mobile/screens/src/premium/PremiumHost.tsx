@@ -1,0 +1,3 @@
+export function PremiumHost(): null {
+  return null;
+}

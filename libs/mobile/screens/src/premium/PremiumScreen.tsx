@@ -1,0 +1,3 @@
+export function PremiumScreen(): null {
+  return null;
+}

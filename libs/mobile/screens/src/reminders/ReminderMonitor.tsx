@@ -1,0 +1,3 @@
+export function ReminderMonitor(): null {
+  return null;
+}

@@ -1,0 +1,38 @@
+import { Snackbar, spacing } from '@snipstow/ui';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useUiStores } from '../app/uiStores';
+
+const ACTION_DURATION_MS = 10_000;
+const MESSAGE_DURATION_MS = 5_000;
+
+/** Lives above the navigator, so a snackbar survives navigation. */
+export function SnackbarHost(): React.JSX.Element | null {
+  const { snackbar, bottomOffset, dismissSnackbar } = useStore(useUiStores().snackbarStore);
+
+  useEffect(() => {
+    if (snackbar === null) return;
+    const durationMs = snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timer = setTimeout(dismissSnackbar, durationMs);
+    return () => clearTimeout(timer);
+  }, [snackbar, dismissSnackbar]);
+
+  if (snackbar === null) return null;
+  const { message, action } = snackbar;
+
+  function handleActionPress(): void {
+    dismissSnackbar();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.host, { bottom: bottomOffset + spacing.sm }]}>
+      <Snackbar message={message} action={action && { ...action, onPress: handleActionPress }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+});

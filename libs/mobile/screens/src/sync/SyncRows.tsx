@@ -1,0 +1,3 @@
+export function SyncRows(): null {
+  return null;
+}
