@@ -93,6 +93,10 @@ export function listDiscardedItems(executor: SqlExecutor, page: Page): Promise<I
   );
 }
 
+export function listDiscardedIds(executor: SqlExecutor): Promise<string[]> {
+  return selectValues(executor, `SELECT id FROM items WHERE ${IS_DISCARDED}`);
+}
+
 export function countDiscardedItems(executor: SqlExecutor): Promise<number> {
   return selectNumber(executor, `SELECT count(*) FROM items WHERE ${IS_DISCARDED}`);
 }

@@ -7,6 +7,7 @@ import {
   listChildContainers,
   listChildIds,
   listChildren,
+  listDiscardedIds,
   listDiscardedItems,
   listItemsByIds,
   listMatchingItemIds,
@@ -77,6 +78,11 @@ export function useDiscardedItemsQuery(): PagedQuery<Item> {
 
 export function useDiscardedCountQuery(): UseQueryResult<number> {
   return useArchiveQuery(['discardedCount'], countDiscardedItems);
+}
+
+export function useListDiscardedIdsMutation(): UseMutationResult<string[], Error, void> {
+  const { database } = useServices();
+  return useMutation({ mutationFn: () => listDiscardedIds(database) });
 }
 
 /** Reads once, on demand, every id of a list, including the pages that are not loaded. */

@@ -1,0 +1,38 @@
+import { createMemoryDatabase } from '@snipstow/dev/testing';
+import { migrateDatabase } from './migrateDatabase';
+import { selectNumber, selectValues } from './sql';
+
+const FIRST_MIGRATION = ['CREATE TABLE first (value)'];
+const SECOND_MIGRATION = ['CREATE TABLE second (value)'];
+
+async function readSchema(database) {
+  return {
+    userVersion: await selectNumber(database, 'PRAGMA user_version'),
+    tableNames: await selectValues(database, 'SELECT name FROM sqlite_schema ORDER BY name'),
+  };
+}
+
+it('runs only the migrations that the database lacks', async () => {
+  const database = await createMemoryDatabase();
+  await migrateDatabase(database, [FIRST_MIGRATION]);
+
+  await migrateDatabase(database, [FIRST_MIGRATION, SECOND_MIGRATION]);
+
+  expect(await readSchema(database)).toEqual({ userVersion: 2, tableNames: ['first', 'second'] });
+});
+
+it('rolls back a migration that fails', async () => {
+  const database = await createMemoryDatabase();
+  const migrations = [FIRST_MIGRATION, [...SECOND_MIGRATION, 'INVALID']];
+
+  await expect(migrateDatabase(database, migrations)).rejects.toThrow('syntax error');
+
+  expect(await readSchema(database)).toEqual({ userVersion: 1, tableNames: ['first'] });
+});
+
+it('refuses a database from a newer release', async () => {
+  const database = await createMemoryDatabase();
+  await database.execute('PRAGMA user_version = 999');
+
+  await expect(migrateDatabase(database)).rejects.toMatchObject({ code: 'newerDatabase' });
+});

@@ -1,0 +1,58 @@
+import { failEachStep } from '@snipstow/dev/faults/failEachStep';
+import { insertItem, insertItemWithImages } from '@snipstow/dev/testing';
+import { createItem } from './createItem';
+import { markItemSeen, restoreLastSeenAt } from './lastSeen';
+import { undoMoveBatch } from './moveHistory';
+import { moveItems } from './moveItems';
+import { deleteItems, discardItem } from './removeItems';
+import { restoreDiscardedItems, undoDiscard } from './restoreItems';
+import { addTagToItems, deleteTag, removeTagFromItems, renameTag } from './tags';
+import { updateItem } from './updateItem';
+
+const NO_IMAGES = { photoPath: null, thumbPath: null, cutoutUsed: false };
+
+async function insertArchive(services) {
+  const shelf = await insertItem(services, { name: 'Shelf' });
+  const box = await insertItemWithImages(services, { name: 'Box', tagNames: ['winter'] });
+  const socks = await insertItemWithImages(services, { name: 'Socks', tagNames: ['winter'] });
+  const hat = await insertItem(services, { name: 'Hat', parentId: box.id });
+  const batch = await moveItems(services, [socks.id], box.id);
+  const removal = await discardItem(services, hat.id, 'includeChildren');
+  return { shelf, box, hat, batch, removal };
+}
+
+const WRITES = {
+  createItem: (services, { box }) => createItem(services, { parentId: box.id, tagNames: ['new'] }),
+  updateItem: (services, { box, shelf }) =>
+    updateItem(services, box.id, { name: 'Crate', parentId: shelf.id, images: NO_IMAGES }),
+  markItemSeen: (services, { box }) => markItemSeen(services, box.id),
+  restoreLastSeenAt: (services, { box }) => restoreLastSeenAt(services, box.id, 0),
+  moveItems: (services, { box, shelf }) => moveItems(services, [box.id], shelf.id),
+  undoMoveBatch: (services, { batch }) => undoMoveBatch(services, batch.id),
+  'deleteItems with children': (services, { box }) =>
+    deleteItems(services, [box.id], 'includeChildren'),
+  'deleteItems without children': (services, { box }) =>
+    deleteItems(services, [box.id], 'moveChildrenToParent'),
+  discardItem: (services, { box }) => discardItem(services, box.id, 'moveChildrenToParent'),
+  undoDiscard: (services, { removal }) => undoDiscard(services, removal),
+  restoreDiscardedItems: (services, { hat }) => restoreDiscardedItems(services, [hat.id]),
+  addTagToItems: (services, { box, shelf }) => addTagToItems(services, [box.id, shelf.id], 'new'),
+  removeTagFromItems: (services, { box }) => removeTagFromItems(services, [box.id], 'winter'),
+  renameTag: (services) => renameTag(services, 'winter', 'cold'),
+  deleteTag: (services) => deleteTag(services, 'winter'),
+};
+
+it.each(Object.entries(WRITES))('%s is atomic when any one step fails', async (_name, write) => {
+  const outcomes = await failEachStep(async (services) => {
+    const archive = await insertArchive(services);
+    return () => write(services, archive);
+  });
+
+  for (const outcome of outcomes) {
+    expect(outcome).toEqual({
+      ...outcome,
+      state: outcome.isRejected ? 'old' : 'new',
+      missingImagePaths: [],
+    });
+  }
+});
