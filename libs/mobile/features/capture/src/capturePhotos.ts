@@ -16,52 +16,54 @@ const MAX_PHOTO_COUNT_PER_PICK = 50;
 async function requestPhotos(
   services: CaptureServices,
   getPhotos: PhotoSource,
-  { mode, parentId }: DraftTarget,
+  parentId: string | null,
 ): Promise<string[]> {
   const remainingCount = await getRemainingItemCount(services, services.database);
   assertCapacity(remainingCount, 1);
   assertValidMove(NEW_ITEM_SUBTREE, await loadDestination(services.database, parentId));
 
-  const maxCount = mode === 'single' ? 1 : Math.min(remainingCount, MAX_PHOTO_COUNT_PER_PICK);
-  const temporaryPaths = await getPhotos(maxCount);
+  const maxCount = Math.min(remainingCount, MAX_PHOTO_COUNT_PER_PICK);
+  const paths = await getPhotos(maxCount);
   // The picker of older Android versions ignores maxCount.
-  if (temporaryPaths.length > maxCount) {
-    await deleteFiles(services, temporaryPaths);
-    assertCapacity(remainingCount, temporaryPaths.length);
-    throw new CodedError(
-      'tooManyPhotos',
-      `${temporaryPaths.length} photos exceed maxCount ${maxCount}`,
-    );
+  if (paths.length > maxCount) {
+    await deleteFiles(services, paths);
+    assertCapacity(remainingCount, paths.length);
+    throw new CodedError('tooManyPhotos', `${paths.length} photos exceed maxCount ${maxCount}`);
   }
-  return temporaryPaths;
+  return paths;
 }
 
-/** Returns the draft for Cutout Review, or null if the user picked no photo. */
-export async function captureSinglePhoto(
+async function queuePhotos(
   services: CaptureServices,
-  getPhotos: PhotoSource,
+  temporaryPaths: readonly string[],
   parentId: string | null,
-): Promise<CaptureDraft | null> {
-  const target: DraftTarget = { mode: 'single', parentId };
-  const [temporaryPath] = await requestPhotos(services, getPhotos, target);
-  return temporaryPath === undefined ? null : createDraft(services, temporaryPath, target);
-}
-
-/** Resolves when the photos are queued, without waiting for their cutouts. */
-export async function captureBatchPhotos(
-  services: CaptureServices,
-  getPhotos: PhotoSource,
-  parentId: string | null,
-): Promise<void> {
-  const target: DraftTarget = { mode: 'batch', parentId };
+): Promise<CaptureDraft[]> {
   const drafts: CaptureDraft[] = [];
-  for (const temporaryPath of await requestPhotos(services, getPhotos, target)) {
+  for (const temporaryPath of temporaryPaths) {
     try {
-      drafts.push(await createDraft(services, temporaryPath, target));
+      drafts.push(await createDraft(services, temporaryPath, { mode: 'batch', parentId }));
     } catch (error) {
       setEntry(services.batchStore, { id: temporaryPath, status: 'rejected', error });
     }
   }
   // Every draft is stored before the first segmentation, which can end the process.
   for (const draft of drafts) enqueueDraft(services, draft.id);
+  return drafts;
+}
+
+/**
+ * Stores each photo as a draft, without waiting for its cutout. One photo in `single` mode is left
+ * for Cutout Review; all others are queued.
+ */
+export async function capturePhotos(
+  services: CaptureServices,
+  getPhotos: PhotoSource,
+  target: DraftTarget,
+): Promise<CaptureDraft[]> {
+  const temporaryPaths = await requestPhotos(services, getPhotos, target.parentId);
+  const [firstPath, ...otherPaths] = temporaryPaths;
+  if (target.mode === 'single' && firstPath !== undefined && otherPaths.length === 0) {
+    return [await createDraft(services, firstPath, target)];
+  }
+  return queuePhotos(services, temporaryPaths, target.parentId);
 }

@@ -1,3 +1,10 @@
-export { CaptureProvider } from './CaptureProvider';
+export type { CaptureDraft, CaptureMode, DraftReview, DraftSubject } from '@snipstow/database';
+export type { BatchEntry } from './batch/batchStore';
 export type { PhotoSource } from './capturePhotos';
+export { CaptureProvider } from './CaptureProvider';
 export { createCaptureServices, type CaptureServices } from './captureServices';
+export type { ReviewedDraft } from './drafts/reviewDraft';
+export * from './hooks/batchHooks';
+export * from './hooks/captureHooks';
+export * from './hooks/reviewHooks';
+export * from './hooks/useImageEditor';

@@ -1,8 +1,13 @@
+import { useServices } from '@snipstow/core';
 import { itemFieldsSchema, type Item, type ItemFields } from '@snipstow/domain';
+import { useImageEditor } from '@snipstow/feature-capture';
 import { useUpdateItemMutation } from '@snipstow/feature-items';
-import { Card } from '@snipstow/ui';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ItemImage } from '../components/ItemImage';
+import { StyleSheet, View } from 'react-native';
+import { PhotoField } from '../capture/photoEdit/PhotoField';
+import { PhotoNotice } from '../capture/photoEdit/PhotoNotice';
+import { ReplacementCamera } from '../capture/photoEdit/ReplacementCamera';
 import { ItemForm } from '../itemForm/ItemForm';
 import { useReportMove } from '../move/moveFeedback';
 
@@ -12,25 +17,55 @@ export interface ItemEditFormProps {
 
 export function ItemEditForm({ item }: ItemEditFormProps): React.JSX.Element {
   const { t } = useTranslation();
+  const { photoLibrary } = useServices();
   const updateMutation = useUpdateItemMutation();
   const reportMove = useReportMove();
+  const imageEditor = useImageEditor(item);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
 
-  async function saveChanges(update: Partial<ItemFields>): Promise<void> {
-    const { moveBatch } = await updateMutation.mutateAsync({ itemId: item.id, update });
+  async function saveChanges(changedFields: Partial<ItemFields>): Promise<void> {
+    const { moveBatch } = await imageEditor.saveImages((images) =>
+      updateMutation.mutateAsync({ itemId: item.id, update: { ...changedFields, images } }),
+    );
     if (moveBatch !== null) reportMove(moveBatch);
   }
 
+  function pickPhoto(): void {
+    setIsCameraOpen(false);
+    imageEditor.replacePhoto(photoLibrary.pickPhotos);
+  }
+
   return (
-    <ItemForm
-      title={t('items.form.editTitle')}
-      item={item}
-      initialFields={itemFieldsSchema.parse({ ...item, parentId: item.effectiveParentId })}
-      photo={
-        <Card>
-          <ItemImage thumbPath={item.thumbPath} size={84} />
-        </Card>
-      }
-      onSave={(_fields, changedFields) => saveChanges(changedFields)}
-    />
+    <>
+      <View aria-hidden={isCameraOpen} collapsable={false} style={styles.form}>
+        <ItemForm
+          title={t('items.form.editTitle')}
+          item={item}
+          initialFields={itemFieldsSchema.parse({ ...item, parentId: item.effectiveParentId })}
+          photo={
+            <PhotoField
+              editor={imageEditor}
+              onCameraPress={() => setIsCameraOpen(true)}
+              onLibraryPress={pickPhoto}
+            />
+          }
+          photoControls={<PhotoNotice editor={imageEditor} />}
+          hasUnsavedPhoto={imageEditor.isChanged || imageEditor.isProcessing}
+          isSaveDisabled={imageEditor.isProcessing}
+          onSave={(_fields, changedFields) => saveChanges(changedFields)}
+        />
+      </View>
+      {isCameraOpen && (
+        <ReplacementCamera
+          onShot={imageEditor.replacePhoto}
+          onLibraryPress={pickPhoto}
+          onClose={() => setIsCameraOpen(false)}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+});

@@ -9,7 +9,7 @@ import {
 } from '@snipstow/dev/imaging/captureTesting';
 import { insertItem, relaunchServices } from '@snipstow/dev/testing';
 import { deleteItems, deleteUnreferencedFiles } from '@snipstow/feature-items';
-import { captureBatchPhotos, captureSinglePhoto } from '../capturePhotos';
+import { capturePhotos } from '../capturePhotos';
 import { createCaptureServices } from '../captureServices';
 import { prepareReview } from '../drafts/reviewDraft';
 import { resumeCapture, retryFailedDrafts, waitForQueue } from './batchQueue';
@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 function queuePhotos(photos, parentId = null) {
-  return captureBatchPhotos(services, createPhotoSource(services, photos), parentId);
+  return capturePhotos(services, createPhotoSource(services, photos), { mode: 'batch', parentId });
 }
 
 function listEntries() {
@@ -119,7 +119,10 @@ it('decodes one image at a time for 50 queued photos and a review', async () => 
   }
 
   await queuePhotos(Array(50).fill({ width: 32, height: 32 }));
-  const draft = await captureSinglePhoto(services, createPhotoSource(services), null);
+  const [draft] = await capturePhotos(services, createPhotoSource(services), {
+    mode: 'single',
+    parentId: null,
+  });
   await Promise.all([prepareReview(services, draft.id), waitForQueue(services)]);
 
   expect(await listCapturedItems(services)).toHaveLength(50);
@@ -161,7 +164,10 @@ it('reports an unreadable photo and saves the others', async () => {
 });
 
 it('reports a library path without a file as unreadable', async () => {
-  await captureBatchPhotos(services, async () => ['/cache/missing.jpg'], null);
+  await capturePhotos(services, async () => ['/cache/missing.jpg'], {
+    mode: 'batch',
+    parentId: null,
+  });
 
   expect(listEntries()).toMatchObject([{ status: 'rejected', error: { code: 'photoUnreadable' } }]);
 });
@@ -208,7 +214,7 @@ describe('near the free limit', () => {
     await queuePhotos([{}, {}]);
     const takePhoto = jest.fn();
 
-    const result = captureBatchPhotos(services, takePhoto, null);
+    const result = capturePhotos(services, takePhoto, { mode: 'batch', parentId: null });
 
     await expect(result).rejects.toMatchObject({ code: 'itemLimitReached' });
     expect(takePhoto).not.toHaveBeenCalled();
@@ -217,7 +223,7 @@ describe('near the free limit', () => {
   it('limits the library selection to the remaining count', async () => {
     const pickPhotos = jest.fn().mockResolvedValue([]);
 
-    await captureBatchPhotos(services, pickPhotos, null);
+    await capturePhotos(services, pickPhotos, { mode: 'batch', parentId: null });
 
     expect(pickPhotos).toHaveBeenCalledWith(2);
   });

@@ -11,7 +11,7 @@ import { resolveThumbnail } from '../pipeline/thumbnails';
 import { setEntry } from './batchStore';
 
 // Below the mutex's default of 0, so image work that the user is waiting for goes first.
-const QUEUE_PRIORITY = -1;
+const LOW_PRIORITY = { priority: -1 };
 
 async function saveQueuedDraft(services: CaptureServices, draftId: string): Promise<Item[]> {
   const queuedDraft = await findDraft(services.database, draftId);
@@ -48,13 +48,13 @@ export function enqueueDraft(services: CaptureServices, id: string): void {
   }
   void services.imageMutex.runExclusive(
     () => processDraft(services, id).catch(recordFailure),
-    QUEUE_PRIORITY,
+    LOW_PRIORITY,
   );
 }
 
 /** Resolves when every photo that is queued now has an outcome. */
 export function waitForQueue({ imageMutex }: CaptureServices): Promise<void> {
-  return imageMutex.runExclusive(() => undefined, QUEUE_PRIORITY);
+  return imageMutex.runExclusive(() => undefined, LOW_PRIORITY);
 }
 
 export function retryFailedDrafts(services: CaptureServices): void {

@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '@snipstow/core';
 import type { Item } from '@snipstow/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -13,6 +14,39 @@ export type BatchStore = StoreApi<{ entries: BatchEntry[] }>;
 
 export function createBatchStore(): BatchStore {
   return createStore(() => ({ entries: [] as BatchEntry[] }));
+}
+
+export function findEntry(batchStore: BatchStore, entryId: string): BatchEntry | undefined {
+  return batchStore.getState().entries.find(({ id }) => id === entryId);
+}
+
+/** Resolves with the entry once it is no longer queued, or with undefined if it is removed. */
+export function waitForOutcome(
+  batchStore: BatchStore,
+  entryId: string,
+): Promise<BatchEntry | undefined> {
+  return new Promise((resolve) => {
+    function checkEntry(): void {
+      const entry = findEntry(batchStore, entryId);
+      if (entry?.status === 'queued') return;
+      unsubscribe();
+      resolve(entry);
+    }
+    const unsubscribe = batchStore.subscribe(checkEntry);
+    checkEntry();
+  });
+}
+
+/** Calls `listener` each time that a photo fails or is rejected. */
+export function subscribeToErrors(
+  batchStore: BatchStore,
+  listener: (error: unknown) => void,
+): Unsubscribe {
+  return batchStore.subscribe(({ entries }, previousState) => {
+    for (const entry of entries) {
+      if ('error' in entry && !previousState.entries.includes(entry)) listener(entry.error);
+    }
+  });
 }
 
 /** Replaces the entry that has the same id, or appends it. */

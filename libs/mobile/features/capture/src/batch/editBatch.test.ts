@@ -4,9 +4,9 @@ import {
   listCapturedItems,
   listUnreferencedFiles,
 } from '@snipstow/dev/imaging/captureTesting';
-import { captureBatchPhotos } from '../capturePhotos';
+import { capturePhotos } from '../capturePhotos';
 import { waitForQueue } from './batchQueue';
-import { removeEntry, setEntryStyle, tagBatch } from './editBatch';
+import { removeEntry, saveBatchDetails, setEntryStyle } from './editBatch';
 
 let services;
 
@@ -15,7 +15,10 @@ beforeEach(async () => {
 });
 
 function queueTwoPhotos() {
-  return captureBatchPhotos(services, createPhotoSource(services, [{}, {}]), null);
+  return capturePhotos(services, createPhotoSource(services, [{}, {}]), {
+    mode: 'batch',
+    parentId: null,
+  });
 }
 
 function getEntry(index) {
@@ -49,10 +52,18 @@ it('switches a saved photo to the full photo and deletes its cutout', async () =
   expect(await listUnreferencedFiles(services)).toEqual([]);
 });
 
+it('names a photo that is still queued', async () => {
+  await queueTwoPhotos();
+
+  await saveBatchDetails(services, { namesByEntryId: { [getEntry(1).id]: 'Hat' }, tagNames: [] });
+
+  expect(await listCapturedItems(services)).toMatchObject([{ name: '' }, { name: 'Hat' }]);
+});
+
 it('tags the photos that are still queued too', async () => {
   await queueTwoPhotos();
 
-  await tagBatch(services, ['winter']);
+  await saveBatchDetails(services, { namesByEntryId: {}, tagNames: ['winter'] });
 
   expect(await listCapturedItems(services)).toMatchObject([
     { tagNames: ['winter'] },

@@ -5,10 +5,16 @@ import type { CaptureServices } from '../captureServices';
 import { discardDraft } from '../drafts/reviewDraft';
 import { createItemImages } from '../editImages';
 import { runInFileScope } from '../pipeline/fileScope';
-import { waitForQueue } from './batchQueue';
-import { deleteEntry, setEntry, type BatchEntry } from './batchStore';
+import { retryFailedDrafts, waitForQueue } from './batchQueue';
+import { deleteEntry, findEntry, setEntry, waitForOutcome, type BatchEntry } from './batchStore';
 
 export type SavedEntry = Extract<BatchEntry, { status: 'saved' }>;
+
+export interface BatchDetails {
+  namesByEntryId: Record<string, string>;
+  /** Added to every item of the batch. */
+  tagNames: string[];
+}
 
 async function refreshEntry(services: CaptureServices, entry: SavedEntry): Promise<void> {
   const item = await getActiveItem(services.database, entry.item.id);
@@ -18,7 +24,7 @@ async function refreshEntry(services: CaptureServices, entry: SavedEntry): Promi
 /** Removes a photo in any state, also one that the queue saves while this waits. */
 export async function removeEntry(services: CaptureServices, entryId: string): Promise<void> {
   await discardDraft(services, entryId);
-  const entry = services.batchStore.getState().entries.find(({ id }) => id === entryId);
+  const entry = findEntry(services.batchStore, entryId);
   if (entry?.status === 'saved') {
     await deleteItems(services, [entry.item.id], 'moveChildrenToParent');
   }
@@ -42,20 +48,22 @@ export async function setEntryStyle(
   return fallbackReason;
 }
 
-export async function renameEntry(
+/** Waits for the photos that are still queued, so the details reach them too. */
+export async function saveBatchDetails(
   services: CaptureServices,
-  entry: SavedEntry,
-  name: string,
+  { namesByEntryId, tagNames }: BatchDetails,
 ): Promise<void> {
-  await updateItem(services, entry.item.id, { name });
-  await refreshEntry(services, entry);
-}
+  retryFailedDrafts(services);
+  for (const [entryId, name] of Object.entries(namesByEntryId)) {
+    const entry = await waitForOutcome(services.batchStore, entryId);
+    if (entry?.status === 'failed') throw entry.error;
+    if (entry?.status === 'saved' && entry.item.name !== name.trim()) {
+      await updateItem(services, entry.item.id, { name });
+      await refreshEntry(services, entry);
+    }
+  }
+  if (tagNames.length === 0) return;
 
-/** Includes the photos that are still queued. */
-export async function tagBatch(
-  services: CaptureServices,
-  tagNames: readonly string[],
-): Promise<void> {
   await waitForQueue(services);
   const { entries } = services.batchStore.getState();
   const itemIds = entries.flatMap((entry) => (entry.status === 'saved' ? entry.item.id : []));

@@ -11,7 +11,7 @@ import {
 import { createTestPhoto, grantPremium, relaunchServices } from '@snipstow/dev/testing';
 import { listImagePaths } from '@snipstow/domain';
 import { deleteUnreferencedFiles } from '@snipstow/feature-items';
-import { captureSinglePhoto } from '../capturePhotos';
+import { capturePhotos } from '../capturePhotos';
 import { createCaptureServices } from '../captureServices';
 import { discardDraft, prepareReview, saveSubjects } from './reviewDraft';
 import { saveDraft } from './saveDraft';
@@ -22,8 +22,10 @@ beforeEach(async () => {
   services = await createCaptureTestServices();
 });
 
-function captureDraft(photo = {}) {
-  return captureSinglePhoto(services, createPhotoSource(services, [photo]), null);
+async function captureDraft(photo = {}) {
+  const target = { mode: 'single', parentId: null };
+  const [draft] = await capturePhotos(services, createPhotoSource(services, [photo]), target);
+  return draft;
 }
 
 async function reviewPhoto(photo = {}) {

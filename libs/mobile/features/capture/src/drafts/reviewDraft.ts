@@ -19,9 +19,16 @@ import { saveDraft } from './saveDraft';
 
 export type ReviewedDraft = CaptureDraft & { review: DraftReview };
 
-async function createReview(scope: FileScope, draft: CaptureDraft): Promise<DraftReview> {
+type CropListener = (cropThumbPath: string) => void;
+
+async function createReview(
+  scope: FileScope,
+  draft: CaptureDraft,
+  onCropReady?: CropListener,
+): Promise<DraftReview> {
   const photo = await createWorkingCopy(scope, draft.photoPath);
   const cropThumbPath = await createCropThumbnail(scope, photo);
+  onCropReady?.(cropThumbPath);
   const cutout = await cutOutDraft(scope, draft, photo);
   if (cutout.thumbPath === null) return { cropThumbPath, cutout, subjects: [] };
 
@@ -37,13 +44,17 @@ async function getDraft({ database }: Services, draftId: string): Promise<Captur
 }
 
 /** Renders the choices of Cutout Review and stores them, so a relaunch shows them at once. */
-export function prepareReview(services: CaptureServices, draftId: string): Promise<ReviewedDraft> {
+export function prepareReview(
+  services: CaptureServices,
+  draftId: string,
+  onCropReady?: CropListener,
+): Promise<ReviewedDraft> {
   return services.imageMutex.runExclusive(async () => {
     const draft = await encodeDraft(services, await getDraft(services, draftId));
     if (draft.review !== null) return { ...draft, review: draft.review };
 
     return runInFileScope(services, async (scope) => {
-      const reviewedDraft = { ...draft, review: await createReview(scope, draft) };
+      const reviewedDraft = { ...draft, review: await createReview(scope, draft, onCropReady) };
       await updateDraft(services.database, reviewedDraft);
       return reviewedDraft;
     });

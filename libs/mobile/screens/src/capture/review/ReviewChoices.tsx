@@ -1,0 +1,117 @@
+import type { ThumbnailStyle } from '@snipstow/core';
+import type { DraftReview } from '@snipstow/feature-capture';
+import { Icon, Skeleton, spacing, Text, useIsLargeText, useIsShortScreen } from '@snipstow/ui';
+import type { TFunction } from 'i18next';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ItemImage } from '../../components/ItemImage';
+import { ChoiceCard } from './ChoiceCard';
+
+export type ReviewChoice = ThumbnailStyle | 'subjects';
+
+interface ChoiceOption {
+  choice: ReviewChoice;
+  label: string;
+  thumbPaths: string[];
+}
+
+const MAX_PREVIEWED_SUBJECT_COUNT = 4;
+
+function listOptions(t: TFunction, review: DraftReview | undefined): ChoiceOption[] {
+  const cutoutThumbPath = review?.cutout.thumbPath;
+  const options: ChoiceOption[] = [
+    {
+      choice: 'cutout',
+      label: t('capture.styles.cutout'),
+      thumbPaths: cutoutThumbPath ? [cutoutThumbPath] : [],
+    },
+    {
+      choice: 'crop',
+      label: t('capture.styles.crop'),
+      thumbPaths: review ? [review.cropThumbPath] : [],
+    },
+  ];
+  if (review && review.subjects.length > 0) {
+    options.push({
+      choice: 'subjects',
+      label: t('capture.review.saveAsItems', { count: review.subjects.length }),
+      thumbPaths: review.subjects
+        .slice(0, MAX_PREVIEWED_SUBJECT_COUNT)
+        .map(({ thumbPath }) => thumbPath),
+    });
+  }
+  return options;
+}
+
+export interface ReviewChoicesProps {
+  /** Undefined while the photo is processed. */
+  review: DraftReview | undefined;
+  selectedChoice: ReviewChoice | null;
+  onSelect: (choice: ReviewChoice) => void;
+}
+
+export function ReviewChoices({
+  review,
+  selectedChoice,
+  onSelect,
+}: ReviewChoicesProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
+  const options = listOptions(t, review);
+  const regularSize = options.length > 2 ? 88 : 128;
+  const size = isLargeText || isShortScreen ? 72 : regularSize;
+
+  return (
+    <View role="radiogroup" style={isLargeText ? styles.column : styles.row}>
+      {options.map(({ choice, label, thumbPaths }) => (
+        <ChoiceCard
+          key={choice}
+          role="radio"
+          label={label}
+          isSelected={choice === selectedChoice}
+          isDisabled={thumbPaths.length === 0}
+          style={isLargeText ? styles.wideCard : styles.tallCard}
+          onPress={() => onSelect(choice)}
+        >
+          <View style={[styles.picture, { width: size, height: size }]}>
+            {review === undefined && <Skeleton style={styles.skeleton} />}
+            {review && thumbPaths.length === 0 && <Icon icon={Scissors} size={32} />}
+            {thumbPaths.map((thumbPath) => (
+              <ItemImage
+                key={thumbPath}
+                thumbPath={thumbPath}
+                size={thumbPaths.length > 1 ? size / 2 - 1 : size}
+              />
+            ))}
+          </View>
+          <Text
+            variant="label"
+            weight="semibold"
+            isCentered={!isLargeText}
+            style={isLargeText ? styles.wideLabel : styles.tallLabel}
+          >
+            {label}
+          </Text>
+        </ChoiceCard>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.sm },
+  tallCard: { flex: 1 },
+  wideCard: { flexDirection: 'row', gap: spacing.sm },
+  tallLabel: { marginVertical: spacing.sm },
+  wideLabel: { flex: 1, marginRight: spacing.xl },
+  picture: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+  },
+  skeleton: { width: '80%', height: '80%' },
+});
