@@ -1,0 +1,61 @@
+import { toCalendarDate, type LocatedItem } from '@snipstow/domain';
+import type { TFunction } from 'i18next';
+import Papa from 'papaparse';
+
+// Without it, Excel reads the file in the system's legacy code page.
+const BYTE_ORDER_MARK = '\uFEFF';
+
+const COLUMNS = [
+  'name',
+  'location',
+  'tags',
+  'note',
+  'expiryDate',
+  'isContainer',
+  'status',
+  'createdAt',
+  'lastSeenAt',
+  'photoPath',
+] as const;
+
+type Row = Record<(typeof COLUMNS)[number], string | null>;
+
+const FORMULA_PATTERN = /^[=+\-@＝＋－＠]/;
+const BOOLEAN_PATTERN = /^(true|false)$/i;
+const NUMBER_OR_DATE_PATTERN =
+  /^(?=\D*\d)([\d\s.,:/()%$€£¥+-]|e(?=[\d+-])|[ap]m|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\b)+$/i;
+
+/** Prefixes an apostrophe to text that a spreadsheet would evaluate or convert, such as `007`. */
+function escapeText(text: string): string {
+  const patterns = [FORMULA_PATTERN, BOOLEAN_PATTERN, NUMBER_OR_DATE_PATTERN];
+  return patterns.some((pattern) => pattern.test(text)) ? `'${text}` : text;
+}
+
+function createRow(t: TFunction, item: LocatedItem): Row {
+  const location = item.path.map(({ name }) => name || t('items.untitled')).join(' › ');
+  return {
+    name: escapeText(item.name),
+    location: escapeText(location),
+    tags: escapeText(item.tagNames.join(', ')),
+    note: escapeText(item.note),
+    expiryDate: item.expiryDate,
+    isContainer: t(item.isContainer ? 'backup.csv.yes' : 'backup.csv.no'),
+    status: t(`backup.csv.${item.status}`),
+    createdAt: toCalendarDate(item.createdAt),
+    lastSeenAt: toCalendarDate(item.lastSeenAt),
+    photoPath: item.photoPath,
+  };
+}
+
+function formatLines(lines: (string | null)[][]): string {
+  return `${Papa.unparse(lines, { quotes: true })}\r\n`;
+}
+
+export function formatCsvHeader(t: TFunction): string {
+  return BYTE_ORDER_MARK + formatLines([COLUMNS.map((name) => t(`backup.csv.columns.${name}`))]);
+}
+
+export function formatCsvRows(t: TFunction, items: readonly LocatedItem[]): string {
+  const rows = items.map((item) => createRow(t, item));
+  return formatLines(rows.map((row) => COLUMNS.map((name) => row[name])));
+}
