@@ -1,0 +1,65 @@
+import { insertNestedItems, listChildNames } from '@snipstow/dev/itemTesting';
+import { createTestServices, insertItem } from '@snipstow/dev/testing';
+import { advanceTimers, renderApp } from '@snipstow/dev/testing/screens';
+import { screen } from '@testing-library/react-native';
+
+let services, user, shelf;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  [shelf] = await insertNestedItems(services, ['Shelf', 'Vase']);
+  await insertItem(services, { name: 'Mug' });
+  user = await renderApp(services);
+  await user.press(await screen.findByRole('button', { name: 'Mug' }));
+  await user.press(await screen.findByRole('button', { name: 'Move' }));
+});
+
+async function moveToRecentShelf() {
+  await user.press(await screen.findByRole('button', { name: 'Recent: Shelf' }));
+  await screen.findByText('Moved 1 item');
+}
+
+it('moves with one tap on a recent destination', async () => {
+  await moveToRecentShelf();
+
+  expect(await listChildNames(services, shelf.id)).toEqual(['Mug', 'Vase']);
+});
+
+it('moves into a container that the picker creates', async () => {
+  await user.press(await screen.findByRole('button', { name: 'New container' }));
+  await user.paste(screen.getByLabelText('Container name'), 'Crate');
+
+  await user.press(screen.getByRole('button', { name: 'Create' }));
+
+  expect(await screen.findByRole('link', { name: 'Go to Crate' })).toBeOnTheScreen();
+});
+
+it('undoes from the snackbar after the screen has closed', async () => {
+  await moveToRecentShelf();
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText('1 of 1 restored')).toBeOnTheScreen();
+});
+
+it.each([
+  [9_000, 1],
+  [10_000, 0],
+])('after %i ms shows %i Undo buttons', async (elapsedMs, expectedCount) => {
+  await moveToRecentShelf();
+
+  await advanceTimers(elapsedMs);
+
+  expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(expectedCount);
+});
+
+it('disables a batch in the history once it is undone', async () => {
+  await moveToRecentShelf();
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Move history' }));
+
+  expect(await screen.findByRole('button', { name: 'Undo 1 item to Shelf' })).toBeDisabled();
+});
