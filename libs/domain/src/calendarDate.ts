@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -26,4 +27,9 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+}
+
+/** Returns the last day of a month. `monthIndex` is 0 for January. */
+export function getMonthEnd(year: number, monthIndex: number): CalendarDate {
+  return toCalendarDate(lastDayOfMonth(new Date(year, monthIndex)));
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './datedItems';
+export * from './reminderRepository';

@@ -1,4 +1,12 @@
+import { useServices } from '@snipstow/core';
 import type { CalendarDate, ExpiryFields, Item } from '@snipstow/domain';
+import { ListRow, Sheet } from '@snipstow/ui';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../format/dates';
+import { ExpiryDatePicker } from './ExpiryDatePicker';
+import { ReminderRow } from './ReminderRow';
 
 export interface ExpiryRowsProps extends ExpiryFields {
   /** The stored item, when editing. */
@@ -7,6 +15,43 @@ export interface ExpiryRowsProps extends ExpiryFields {
   onLeadDaysChange: (leadDays: number) => void;
 }
 
-export function ExpiryRows(_props: ExpiryRowsProps): null {
-  return null;
+export function ExpiryRows({
+  item,
+  expiryDate,
+  reminderLeadDays,
+  onExpiryDateChange,
+  onLeadDaysChange,
+}: ExpiryRowsProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectDate(date: CalendarDate | null): void {
+    haptics.playEffect('selection');
+    setIsPickerOpen(false);
+    onExpiryDateChange(date);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Calendar}
+        title={t('reminders.form.expires')}
+        value={expiryDate === null ? t('reminders.form.noDate') : formatDate(expiryDate)}
+        hasChevron
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {expiryDate !== null && (
+        <ReminderRow
+          itemId={item?.id}
+          expiryDate={expiryDate}
+          leadDays={reminderLeadDays}
+          onChange={onLeadDaysChange}
+        />
+      )}
+      <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
+        <ExpiryDatePicker expiryDate={expiryDate} onSelect={selectDate} />
+      </Sheet>
+    </>
+  );
 }

@@ -1,0 +1,55 @@
+import type { SqlExecutor } from '@snipstow/core';
+import type { AttentionCriteria, ExpiryState, Item } from '@snipstow/domain';
+import {
+  CRITERIA_TABLE,
+  getCriteriaParameters,
+  IS_EXPIRED,
+  IS_EXPIRING_SOON,
+} from '../items/attentionScore';
+import { selectItems } from '../items/itemRows';
+import type { Page } from '../page';
+import { selectNumber } from '../sql';
+
+export type ExpiryCounts = Partial<Record<ExpiryState, number>>;
+
+const IS_DATED = 'items.is_active = 1 AND items.expiry_date IS NOT NULL';
+
+// The alphabetical order of these values is also the order of urgency.
+const EXPIRY_STATE = `CASE
+  WHEN ${IS_EXPIRED} THEN 'expired' WHEN ${IS_EXPIRING_SOON} THEN 'expiringSoon' ELSE 'valid'
+END`;
+
+export async function hasDatedItems(executor: SqlExecutor): Promise<boolean> {
+  const sql = `SELECT EXISTS (SELECT 1 FROM items WHERE ${IS_DATED})`;
+  return (await selectNumber(executor, sql)) === 1;
+}
+
+export async function countDatedItems(
+  executor: SqlExecutor,
+  criteria: AttentionCriteria,
+): Promise<ExpiryCounts> {
+  const rows = await executor.execute<{ state: ExpiryState; itemCount: number }>(
+    `SELECT ${EXPIRY_STATE} AS state, count(*) AS itemCount
+     FROM ${CRITERIA_TABLE} CROSS JOIN items WHERE ${IS_DATED} GROUP BY state`,
+    getCriteriaParameters(criteria),
+  );
+  return Object.fromEntries(rows.map((row) => [row.state, row.itemCount]));
+}
+
+/** Lists expired items, then those expiring soon, then the others, each by date. */
+export function listDatedItems(
+  executor: SqlExecutor,
+  criteria: AttentionCriteria,
+  page: Page,
+): Promise<Item[]> {
+  // The subquery sorts entries of the expiry index, so only the rows of the page are read.
+  return selectItems(
+    executor,
+    `FROM (
+       SELECT items.row_id, ${EXPIRY_STATE} AS state
+       FROM ${CRITERIA_TABLE} CROSS JOIN items WHERE ${IS_DATED}
+       ORDER BY state, expiry_date, row_id LIMIT ? OFFSET ?
+     ) CROSS JOIN items USING (row_id) ORDER BY state, expiry_date, row_id`,
+    [...getCriteriaParameters(criteria), page.limit, page.offset],
+  );
+}

@@ -1,0 +1,72 @@
+import { useServices, useToday } from '@snipstow/core';
+import type { CalendarDate } from '@snipstow/domain';
+import { Button, Chip, ChipGroup, SheetContent, useTheme } from '@snipstow/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../format/dates';
+import { MonthYearPicker } from './MonthYearPicker';
+
+const MODES = ['month', 'day'] as const;
+
+export interface ExpiryDatePickerProps {
+  expiryDate: CalendarDate | null;
+  onSelect: (expiryDate: CalendarDate | null) => void;
+}
+
+/** The content of the expiry date sheet. */
+export function ExpiryDatePicker({
+  expiryDate,
+  onSelect,
+}: ExpiryDatePickerProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const { expiryDateInput } = useServices();
+  const today = useToday();
+  const [mode, setMode] = useState<(typeof MODES)[number]>('month');
+  // Read once, so that the sheet keeps its height while it closes.
+  const [hasDate] = useState(expiryDate !== null);
+  // The inline calendar also reports each turn of its month wheel, so its date needs confirming.
+  const [calendarDate, setCalendarDate] = useState(expiryDate ?? today);
+  const isCalendarInline = mode === 'day' && expiryDateInput.presentation === 'inline';
+
+  return (
+    <SheetContent title={t('reminders.picker.title')}>
+      <ChipGroup>
+        {MODES.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={t(`reminders.picker.modes.${option}`)}
+            isSelected={option === mode}
+            onPress={() => setMode(option)}
+          />
+        ))}
+      </ChipGroup>
+      {mode === 'day' && (
+        <expiryDateInput.View
+          value={calendarDate}
+          accessibilityLabel={t('reminders.picker.title')}
+          colorScheme={colorScheme}
+          accentColor={colors.link}
+          onChange={isCalendarInline ? setCalendarDate : onSelect}
+          onDismiss={() => setMode('month')}
+        />
+      )}
+      {isCalendarInline ? (
+        <Button
+          label={t('reminders.picker.confirm', { date: formatDate(calendarDate) })}
+          onPress={() => onSelect(calendarDate)}
+        />
+      ) : (
+        <MonthYearPicker onSelect={onSelect} />
+      )}
+      {hasDate && (
+        <Button
+          label={t('reminders.picker.clear')}
+          variant="secondary"
+          onPress={() => onSelect(null)}
+        />
+      )}
+    </SheetContent>
+  );
+}
