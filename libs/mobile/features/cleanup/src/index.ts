@@ -1,0 +1,4 @@
+export * from './cleanupCards';
+export * from './hooks/cleanupHooks';
+export * from './hooks/useCleanupRound';
+export type { CleanupAction, Decision, Review } from './reviews';
