@@ -1,0 +1,2 @@
+export * from './billingHooks';
+export type { BillingOutcome } from './entitlement';
