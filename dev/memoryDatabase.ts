@@ -34,6 +34,8 @@ function executeStatement<Row>(
 /** Creates an empty, unmigrated SQLite database. */
 export async function createMemoryDatabase(): Promise<MemoryDatabase> {
   const sqlite = await loadSqlite();
+  // sqlite-wasm logs each failed statement before it throws the same error.
+  sqlite.config.warn = () => {};
   const connection = new sqlite.oo1.DB(':memory:');
   let statementHook: StatementHook | null = null;
 

@@ -49,7 +49,7 @@ interface TestAdapters extends Adapters {
 export type TestServices = TestAdapters & InstanceState;
 
 // Local noon, so that today is 2026-06-15 in every time zone.
-const START_TIME = new Date(2026, 5, 15, 12);
+const START_TIME = '2026-06-15T12:00';
 
 let deviceCount = 0;
 
@@ -68,7 +68,7 @@ export async function createTestServices(
 ): Promise<TestServices> {
   const {
     canvasKit = await loadCanvasKit(),
-    clock = device.createFakeClock(START_TIME),
+    clock = device.createFakeClock(new Date(START_TIME)),
     cloud = createFakeCloud(),
     database = await createMemoryDatabase(),
     fileStore = createMemoryFileStore({ clock }),
