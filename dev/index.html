@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <title>Snipstow preview</title>
+    <title>Snipstow</title>
     <link rel="icon" href="/box.png" />
     <link rel="stylesheet" href="./preview/app.css" />
     <link rel="stylesheet" href="./preview/frame.css" />

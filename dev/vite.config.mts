@@ -6,9 +6,6 @@ import { preparePictureDirectory } from './samples/preparePictureDirectory.mjs';
 // `.web.js` selects the libraries' own browser builds. The project has no such file.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
-// Some React Native libraries publish JSX in `.js` files.
-const MODULE_TYPES = { '.js': 'jsx' } as const;
-
 // Vite reloads the page when it discovers a dependency, so these are bundled at startup.
 const PREBUNDLED_DEPENDENCIES = [
   '@gorhom/bottom-sheet',
@@ -34,12 +31,13 @@ const PREBUNDLED_DEPENDENCIES = [
   'zustand/react/shallow',
 ];
 
-function createWorkletsPlugin(isBuild: boolean): Plugin {
+/** Reanimated finds the shared values that a worklet reads in the closure that Babel adds. */
+function createWorkletsPlugin(idPattern: RegExp): Plugin {
   return {
     name: 'worklets',
     transform: {
       filter: {
-        id: { include: /\.(js|tsx?)$/, exclude: isBuild ? [] : /node_modules/ },
+        id: idPattern,
         code: /['"]worklet['"]|react-native-reanimated|react-native-gesture-handler/,
       },
       async handler(code, filename) {
@@ -57,6 +55,12 @@ function createWorkletsPlugin(isBuild: boolean): Plugin {
   };
 }
 
+// React Native libraries publish JSX in `.js` files, and worklets that are not yet compiled.
+const LIBRARY_OPTIONS = {
+  moduleTypes: { '.js': 'jsx' } as const,
+  plugins: [createWorkletsPlugin(/node_modules.*\.js$/)],
+};
+
 export default defineConfig(async ({ command }): Promise<UserConfig> => {
   const isBuild = command === 'build';
   const define = {
@@ -69,7 +73,7 @@ export default defineConfig(async ({ command }): Promise<UserConfig> => {
     root: import.meta.dirname,
     cacheDir: '../node_modules/.vite',
     publicDir: await preparePictureDirectory(),
-    plugins: [react(), createWorkletsPlugin(isBuild)],
+    plugins: [react(), createWorkletsPlugin(/\.tsx?$/)],
     define,
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
@@ -81,7 +85,7 @@ export default defineConfig(async ({ command }): Promise<UserConfig> => {
         'date-fns',
         'lucide-react-native',
       ],
-      rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES },
+      rolldownOptions: { ...LIBRARY_OPTIONS, resolve: { extensions: EXTENSIONS } },
     },
     // op-sqlite's worker requires this module only under Metro.
     worker: { format: 'es', rolldownOptions: { external: /opsqlite-web-wasm-asset/ } },
@@ -89,7 +93,8 @@ export default defineConfig(async ({ command }): Promise<UserConfig> => {
       outDir: '../dist/preview',
       emptyOutDir: true,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      reportCompressedSize: false,
+      rolldownOptions: LIBRARY_OPTIONS,
     },
   };
 });

@@ -63,6 +63,25 @@ textarea {
   padding: 54px 0 34px !important;
 }
 
+/* Gives a Switch, which is a track, a thumb and an input, the shape that it has on iOS. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > :nth-child(2) {
+    inset: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+  }
+  &:has(:checked) > :nth-child(2) {
+    translate: 20px;
+  }
+}
+
 .viewfinder {
   position: absolute;
   width: 100%;

@@ -1,9 +1,5 @@
-import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
-
-interface ForwardRefComponent {
-  render: (props: TextProps, ref: unknown) => ReactNode;
-}
+import { interceptProps } from './interceptProps';
 
 function scaleTextProps(props: TextProps, fontScale: number): TextProps {
   if (props.allowFontScaling === false) return props;
@@ -26,8 +22,7 @@ export function applyFontScale(fontScale: number): void {
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
 
-  for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
-    const { render } = component;
-    component.render = (props, ref) => render(scaleTextProps(props, fontScale), ref);
+  for (const component of [Text, TextInput]) {
+    interceptProps<TextProps>(component, (props) => scaleTextProps(props, fontScale));
   }
 }

@@ -1,5 +1,13 @@
 import { createNanoEvents } from 'nanoevents';
-import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  BackHandler,
+  Switch,
+  TextInput,
+  type SwitchProps,
+} from 'react-native';
+import { interceptProps } from './interceptProps';
 
 function installSetColorScheme(): void {
   const { getColorScheme: getSystemColorScheme } = Appearance;
@@ -40,6 +48,12 @@ function installBackHandler(): void {
 export function installPolyfills(): void {
   installSetColorScheme();
   installBackHandler();
+  interceptProps<SwitchProps>(Switch, (props) => ({
+    ...props,
+    activeThumbColor: props.thumbColor,
+  }));
+  // React Navigation would set the page title to the route name.
+  Object.defineProperty(document, 'title', { get: () => 'Snipstow', set: () => {} });
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   // react-native-web always reports a screen reader.

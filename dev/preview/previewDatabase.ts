@@ -4,6 +4,8 @@ import { applyLatency, type OptionsStore } from './options';
 
 async function openConnection(): Promise<SqlExecutor> {
   const connection = await openAsync({ name: 'snipstow.db' });
+  // Commits still survive a reload. Only a power failure could lose them.
+  await connection.execute('PRAGMA synchronous = OFF');
   return {
     execute: async <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
       (await connection.execute(sql, [...parameters])).rows as Row[],

@@ -1,4 +1,3 @@
-import { App } from '@snipstow/screens';
 import { createRoot } from 'react-dom/client';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
@@ -53,8 +52,9 @@ export async function startPreview(rootElement: HTMLElement): Promise<void> {
   const { scenario = isFirstVisit ? 'demo' : null, ...options } = urlParametersSchema.parse(
     Object.fromEntries(new URLSearchParams(location.search)),
   );
-  const [services] = await Promise.all([
+  const [services, { App }] = await Promise.all([
     scenario === null ? openServices() : resetServices(scenario),
+    import('@snipstow/screens'),
     ...Array.from(document.fonts, (font) => font.load()),
   ]);
 
