@@ -13,7 +13,7 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { BackHeader } from '../components/BackHeader';
 
 // docs/privacy.md names the code behind each statement. Change both together.
-const ALL_TOPICS = [
+const TOPICS = [
   { name: 'collection', icon: EyeOff },
   { name: 'storage', icon: Smartphone },
   { name: 'photos', icon: Scissors },
@@ -24,11 +24,10 @@ const ALL_TOPICS = [
   { name: 'deletion', icon: Trash },
 ] as const;
 
-const TOPICS = ALL_TOPICS.filter(({ name }) => name !== 'mlKit' || Platform.OS === 'android');
-
 export function PrivacyScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const cloudName = t(`settings.privacy.cloudNames.${useServices().syncStore.provider}`);
+  const topics = TOPICS.filter(({ name }) => name !== 'mlKit' || Platform.OS === 'android');
 
   return (
     <Screen>
@@ -37,7 +36,7 @@ export function PrivacyScreen(): React.JSX.Element {
         <Text role="heading" variant="title">
           {t('settings.privacy.heading')}
         </Text>
-        {TOPICS.map(({ name, icon }) => (
+        {topics.map(({ name, icon }) => (
           <Card key={name} style={styles.topic}>
             <View style={styles.topicHeader}>
               <Icon icon={icon} color="link" />

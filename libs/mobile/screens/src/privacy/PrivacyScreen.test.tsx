@@ -1,0 +1,15 @@
+import { pressButtons, renderSettings } from '@snipstow/dev/settingsTesting';
+import { createTestServices } from '@snipstow/dev/testing';
+import { screen } from '@testing-library/react-native';
+
+it.each([
+  ['iCloud', 'Sync uses your own iCloud'],
+  ['googleDrive', 'Sync uses your own Google Drive'],
+])('names the sync provider %s', async (provider, expectedTitle) => {
+  const services = await createTestServices();
+  services.syncStore.provider = provider;
+
+  await pressButtons(await renderSettings(services), 'Privacy');
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
