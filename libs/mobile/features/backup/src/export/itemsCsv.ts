@@ -22,13 +22,17 @@ type Row = Record<(typeof COLUMNS)[number], string | null>;
 
 const FORMULA_PATTERN = /^[=+\-@＝＋－＠]/;
 const BOOLEAN_PATTERN = /^(true|false)$/i;
-const NUMBER_OR_DATE_PATTERN =
-  /^(?=\D*\d)([\d\s.,:/()%$€£¥+-]|e(?=[\d+-])|[ap]m|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\b)+$/i;
+const NUMERIC_PATTERN = /^(?=\D*\d)[\d\s.,:/()%$€£¥+-]+((?<=\d)e[+-]?\d+|[ap]m)?$/i;
+const MONTH_PATTERN =
+  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sept?(ember)?|oct(ober)?|(nov|dec)(ember)?/i;
 
-/** Prefixes an apostrophe to text that a spreadsheet would evaluate or convert, such as `007`. */
+/** Prefixes an apostrophe to text that a spreadsheet would read as a formula, number or date. */
 function escapeText(text: string): string {
-  const patterns = [FORMULA_PATTERN, BOOLEAN_PATTERN, NUMBER_OR_DATE_PATTERN];
-  return patterns.some((pattern) => pattern.test(text)) ? `'${text}` : text;
+  const isInterpreted =
+    FORMULA_PATTERN.test(text) ||
+    BOOLEAN_PATTERN.test(text) ||
+    NUMERIC_PATTERN.test(text.replace(MONTH_PATTERN, ''));
+  return isInterpreted ? `'${text}` : text;
 }
 
 function createRow(t: TFunction, item: LocatedItem): Row {

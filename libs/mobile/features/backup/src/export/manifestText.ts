@@ -13,7 +13,7 @@ interface ManifestHeader {
   tags: Tag[];
 }
 
-const ITEM_FIELD_NAMES = Object.keys(backupItemSchema.shape);
+const ITEM_FIELD_NAMES = [...new Set(['id', ...Object.keys(backupItemSchema.shape)])];
 
 export const MANIFEST_END = '\n  ]\n}\n';
 
