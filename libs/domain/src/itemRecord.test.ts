@@ -28,6 +28,14 @@ describe('mergeRecords', () => {
     expect(mergeRecords(BASE_VERSION, loser)).toEqual({ ...BASE_VERSION, lastSeenAt: 99 });
   });
 
+  it('keeps the image path when a copy of the same edit lacks it', () => {
+    const completeVersion = { ...BASE_VERSION, photoPath: 'images/a.jpg' };
+
+    expect(mergeRecords({ ...BASE_VERSION, photoPath: null }, completeVersion)).toEqual(
+      completeVersion,
+    );
+  });
+
   it('gives the same result in any order', () => {
     fc.assert(
       fc.property(fc.array(versionArbitrary, { minLength: 2 }), (versions) => {

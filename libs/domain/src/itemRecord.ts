@@ -78,18 +78,31 @@ function selectWinner<Version extends ItemRecord>(first: Version, second: Versio
   return first.editId >= second.editId ? first : second;
 }
 
+function isSameEdit(first: ItemRecord, second: ItemRecord): boolean {
+  return (
+    first.editId === second.editId &&
+    first.updatedAt === second.updatedAt &&
+    first.isPurged === second.isPurged
+  );
+}
+
 /** Merges two versions of one item. The operation is commutative, associative and idempotent. */
 export function mergeRecords<Version extends ItemRecord>(first: Version, second: Version): Version {
   const lastSeenAt = Math.max(first.lastSeenAt, second.lastSeenAt);
-  return { ...selectWinner(first, second), lastSeenAt };
+  if (!isSameEdit(first, second)) return { ...selectWinner(first, second), lastSeenAt };
+
+  // A device that lacks an image file stores a null path without making an edit.
+  const photoPath = first.photoPath ?? second.photoPath;
+  const thumbPath = first.thumbPath ?? second.thumbPath;
+  return { ...first, lastSeenAt, photoPath, thumbPath };
 }
 
 /** Two versions of one item are equal when merging them changes neither. */
 export function isSameVersion(first: ItemRecord, second: ItemRecord): boolean {
   return (
-    first.editId === second.editId &&
-    first.updatedAt === second.updatedAt &&
+    isSameEdit(first, second) &&
     first.lastSeenAt === second.lastSeenAt &&
-    first.isPurged === second.isPurged
+    first.photoPath === second.photoPath &&
+    first.thumbPath === second.thumbPath
   );
 }

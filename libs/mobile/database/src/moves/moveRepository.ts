@@ -8,7 +8,7 @@ const RECENT_ITEM_COUNT = 20;
 
 export interface StoredMoveBatch extends MoveBatch {
   isUndone: boolean;
-  /** Null for the top level. */
+  /** Null for the top level and for a deleted container. */
   destinationName: string | null;
   /** The thumbnail of one moved item. */
   thumbPath: string | null;
@@ -47,7 +47,8 @@ export async function listMoveBatches(executor: SqlExecutor): Promise<StoredMove
         WHERE batch_id = batch.id AND items.thumb_path IS NOT NULL AND items.deleted_at IS NULL
         LIMIT 1) AS thumbPath
      FROM move_batches AS batch
-     LEFT JOIN items AS destination ON destination.id = batch.destination_id
+     LEFT JOIN items AS destination
+       ON destination.id = batch.destination_id AND destination.deleted_at IS NULL
      ORDER BY batch.sequence_number DESC`,
   );
   return rows.map((row) => ({ ...row, isUndone: row.isUndone === 1 }));

@@ -1,4 +1,5 @@
 export * from './capacity';
+export * from './clearImagePaths';
 export * from './createItem';
 export * from './destinations';
 export * from './hooks/itemMutations';

@@ -13,7 +13,7 @@ export function markItemSeen(services: ItemServices, itemId: string): Promise<vo
   });
 }
 
-/** Reverts `markItemSeen`. If the later value was already pushed, the next pull brings it back. */
+/** Reverts `markItemSeen`. If the later value was already pushed, other devices keep it. */
 export function restoreLastSeenAt(
   services: ItemServices,
   itemId: string,

@@ -12,10 +12,11 @@ beforeEach(async () => {
 });
 
 describe('deleteItems', () => {
-  it('leaves a tombstone', async () => {
+  it('leaves a tombstone without the name', async () => {
     await deleteItems(services, [box.id], 'includeChildren');
 
     expect(await findItem(services.database, box.id)).toMatchObject({
+      name: '',
       deletedAt: services.clock.getTime(),
     });
   });

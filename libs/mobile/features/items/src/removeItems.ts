@@ -19,6 +19,9 @@ type DeleteServices = ItemServices &
   FileServices &
   Pick<Services, 'entitlementStore' | 'settingsStore'>;
 
+/** A tombstone keeps nothing that the user typed. */
+const ERASED_FIELDS: ItemChanges = { name: '', note: '', tagNames: [], expiryDate: null };
+
 function findRemainingAncestorId(
   item: Item,
   removedItemsById: ReadonlyMap<string | null, Item>,
@@ -73,7 +76,7 @@ export async function deleteItems(
   itemIds: readonly string[],
   childPolicy: ChildPolicy,
 ): Promise<Removal> {
-  const changes = { deletedAt: services.clock.getTime() };
+  const changes = { ...ERASED_FIELDS, deletedAt: services.clock.getTime() };
   const removal = await runItemTransaction(services, (transaction) =>
     removeItems(services, transaction, itemIds, childPolicy, changes),
   );

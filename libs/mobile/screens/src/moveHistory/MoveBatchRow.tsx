@@ -1,5 +1,6 @@
 import type { HistoryBatch } from '@snipstow/feature-items';
 import { Chip, ListRow } from '@snipstow/ui';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { ItemImage } from '../components/ItemImage';
 import { formatTime } from '../format/dates';
@@ -14,11 +15,8 @@ export interface MoveBatchRowProps {
 export function MoveBatchRow({ batch }: MoveBatchRowProps): React.JSX.Element {
   const { t } = useTranslation();
   const undoMove = useUndoMove();
-  const { destinationName, undoState } = batch;
-  const destination =
-    destinationName === null
-      ? t('organize.history.topLevel')
-      : getItemName(t, { name: destinationName });
+  const { undoState } = batch;
+  const destination = getDestinationName(t, batch);
   const title = t('organize.history.batch', { count: batch.itemCount, destination });
   const time = formatTime(batch.createdAt);
 
@@ -42,4 +40,10 @@ export function MoveBatchRow({ batch }: MoveBatchRowProps): React.JSX.Element {
       }
     />
   );
+}
+
+function getDestinationName(t: TFunction, batch: HistoryBatch): string {
+  if (batch.destinationId === null) return t('organize.history.topLevel');
+  if (batch.destinationName === null) return t('organize.history.deletedContainer');
+  return getItemName(t, { name: batch.destinationName });
 }

@@ -53,6 +53,7 @@ export const organize = {
     batch_one: '{{count, number}} item to {{destination}}',
     batch_other: '{{count, number}} items to {{destination}}',
     topLevel: 'the top level',
+    deletedContainer: 'a deleted container',
     undoBatch: 'Undo {{title}}',
     undoStates: {
       undone: 'Undone',
