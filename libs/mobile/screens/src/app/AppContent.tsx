@@ -27,7 +27,10 @@ export function AppContent(): React.JSX.Element {
     <CaptureProvider>
       <SyncHost>
         <NavigationContainer theme={navigationTheme}>
-          <SheetProvider closeLabel={t('common.close')}>
+          <SheetProvider
+            closeLabel={t('common.close')}
+            renderOverlay={(isSheetOpen) => <SnackbarHost isSheetOpen={isSheetOpen} />}
+          >
             <BackupProvider>
               <RootNavigator />
             </BackupProvider>
@@ -35,7 +38,6 @@ export function AppContent(): React.JSX.Element {
             <ReminderMonitor />
             <PremiumHost />
           </SheetProvider>
-          <SnackbarHost />
         </NavigationContainer>
       </SyncHost>
     </CaptureProvider>

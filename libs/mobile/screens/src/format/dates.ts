@@ -1,20 +1,21 @@
 import {
   countDaysBetween,
-  parseCalendarDate,
   toCalendarDate,
   type CalendarDate,
   type Timestamp,
 } from '@snipstow/domain';
 import type { TFunction } from 'i18next';
 
-// Creating a formatter is slow on Hermes, so each is created once, for the device's locale.
-const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
+// Creating a formatter is slow on Hermes, so each is created once, for the device's locale. They
+// format in UTC, because a formatter keeps its time zone after the device's has changed.
+const MONTH_DAY_OPTIONS = { month: 'short', day: 'numeric', timeZone: 'UTC' } as const;
+const MONTH_DAY_FORMAT = new Intl.DateTimeFormat(undefined, MONTH_DAY_OPTIONS);
+const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { ...MONTH_DAY_OPTIONS, year: 'numeric' });
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
 });
-const MONTH_DAY_FORMAT = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
-const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 const RELATIVE_UNITS = [
   { unit: 'years', dayCount: 365 },
@@ -24,18 +25,19 @@ const RELATIVE_UNITS = [
 ] as const;
 
 export function formatDate(date: CalendarDate): string {
-  return DATE_FORMAT.format(parseCalendarDate(date));
+  return DATE_FORMAT.format(new Date(date));
 }
 
 /** Omits the year if it is the current one. */
 export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  const parsedDate = parseCalendarDate(date);
-  const isCurrentYear = parsedDate.getFullYear() === parseCalendarDate(today).getFullYear();
-  return (isCurrentYear ? MONTH_DAY_FORMAT : DATE_FORMAT).format(parsedDate);
+  const utcDate = new Date(date);
+  const isCurrentYear = utcDate.getUTCFullYear() === new Date(today).getUTCFullYear();
+  return (isCurrentYear ? MONTH_DAY_FORMAT : DATE_FORMAT).format(utcDate);
 }
 
 export function formatTime(instant: Timestamp): string {
-  return TIME_FORMAT.format(instant);
+  const localTime = new Date(instant);
+  return TIME_FORMAT.format(Date.UTC(2000, 0, 1, localTime.getHours(), localTime.getMinutes()));
 }
 
 /** Uses the largest unit of which at least two have passed, as in "3 weeks ago". */

@@ -31,6 +31,7 @@ export function ItemGrid<Row extends Item>({
   const { columnCount, tileWidth, gap } = useGridLayout(phoneColumnCount);
   const listRef = useRef<FlashListRef<Row>>(null);
   const headerHeightRef = useRef(0);
+  const scrollOffsetRef = useRef(0);
 
   const renderTile = useCallback(
     ({ item }: { item: Row }) => (
@@ -45,7 +46,7 @@ export function ItemGrid<Row extends Item>({
   function compensateHeaderResize(event: LayoutChangeEvent): void {
     const heightChange = event.nativeEvent.layout.height - headerHeightRef.current;
     headerHeightRef.current += heightChange;
-    const offset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+    const offset = scrollOffsetRef.current;
     if (offset > 0 && heightChange !== 0) {
       listRef.current?.scrollToOffset({
         offset: Math.max(0, offset + heightChange),
@@ -60,6 +61,7 @@ export function ItemGrid<Row extends Item>({
       ref={listRef}
       numColumns={columnCount}
       renderItem={renderTile}
+      onScroll={(event) => (scrollOffsetRef.current = event.nativeEvent.contentOffset.y)}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg - gap / 2,
         paddingBottom: bottomPadding,

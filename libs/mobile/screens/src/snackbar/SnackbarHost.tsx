@@ -1,14 +1,21 @@
 import { Snackbar, spacing } from '@snipstow/ui';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useUiStores } from '../app/uiStores';
 
 const ACTION_DURATION_MS = 10_000;
 const MESSAGE_DURATION_MS = 5_000;
 
+export interface SnackbarHostProps {
+  /** Moves the snackbar to the top, where it covers none of the sheet's controls. */
+  isSheetOpen: boolean;
+}
+
 /** Lives above the navigator, so a snackbar survives navigation. */
-export function SnackbarHost(): React.JSX.Element | null {
+export function SnackbarHost({ isSheetOpen }: SnackbarHostProps): React.JSX.Element | null {
+  const insets = useSafeAreaInsets();
   const { snackbar, bottomOffset, dismissSnackbar } = useStore(useUiStores().snackbarStore);
 
   useEffect(() => {
@@ -20,6 +27,7 @@ export function SnackbarHost(): React.JSX.Element | null {
 
   if (snackbar === null) return null;
   const { message, action } = snackbar;
+  const position = isSheetOpen ? { top: insets.top } : { bottom: bottomOffset + spacing.sm };
 
   function handleActionPress(): void {
     dismissSnackbar();
@@ -27,7 +35,7 @@ export function SnackbarHost(): React.JSX.Element | null {
   }
 
   return (
-    <View style={[styles.host, { bottom: bottomOffset + spacing.sm }]}>
+    <View style={[styles.host, position]}>
       <Snackbar message={message} action={action && { ...action, onPress: handleActionPress }} />
     </View>
   );

@@ -8,6 +8,7 @@ import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Footer } from '../layout/Footer';
 import { useTheme } from '../theme';
+import { Backdrop } from './Backdrop';
 
 // Without both, Android applies the insets twice. The library forwards them to the native Modal.
 const EDGE_TO_EDGE_PROPS = { statusBarTranslucent: true, navigationBarTranslucent: true };
@@ -54,15 +55,14 @@ export function ConfirmationDialog({
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durationsMs.long}
       animationOutTiming={durationsMs.medium}
-      backdropColor={colors.scrim}
       backdropOpacity={1}
       backdropTransitionInTiming={durationsMs.long}
       backdropTransitionOutTiming={durationsMs.medium}
+      customBackdrop={<Backdrop onPress={() => selectChoice('cancel')} />}
       deviceHeight={frame.height}
       {...EDGE_TO_EDGE_PROPS}
       style={styles.modal}
       onBackButtonPress={() => selectChoice('cancel')}
-      onBackdropPress={() => selectChoice('cancel')}
       onModalHide={handleHide}
     >
       <ScrollView

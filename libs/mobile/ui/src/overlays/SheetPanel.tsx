@@ -4,12 +4,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { durationsMs, radii, spacing } from '@snipstow/design-tokens';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLargeText, useIsShortScreen } from '../metrics';
 import { useTheme } from '../theme';
 import { useBackHandler } from '../useBackHandler';
+import { Backdrop } from './Backdrop';
 import { useSheetHost } from './sheetContext';
 
 const TALL_SNAP_POINTS = ['82%'];
@@ -32,18 +33,20 @@ export function SheetPanel({
   onClose,
   children,
 }: SheetPanelProps): React.JSX.Element {
-  const { colors } = useTheme();
-  const { closeLabel, registerOpenSheet } = useSheetHost();
+  const { registerOpenSheet } = useSheetHost();
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
   const sheetRef = useRef<BottomSheet>(null);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: durationsMs.long });
-  const animatedIndex = useSharedValue(-1);
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+  const backdropOpacity = useSharedValue(0);
   const tallSnapPoints = isShortScreen || isLargeText ? FULL_SNAP_POINTS : TALL_SNAP_POINTS;
 
   useBackHandler(isOpen, () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose()));
+
+  useEffect(() => {
+    backdropOpacity.set(withTiming(isOpen ? 1 : 0, { duration: durationsMs.long }));
+  }, [isOpen, backdropOpacity]);
 
   useEffect(() => {
     if (isOpen) return registerOpenSheet();
@@ -56,13 +59,8 @@ export function SheetPanel({
       aria-hidden={!isOpen}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <Animated.View style={[styles.backdrop, { backgroundColor: colors.scrim }, backdropStyle]}>
-        <Pressable
-          role="button"
-          aria-label={closeLabel}
-          style={styles.backdrop}
-          onPress={onClose}
-        />
+      <Animated.View style={[styles.backdrop, { opacity: backdropOpacity }]}>
+        <Backdrop onPress={onClose} />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
@@ -70,7 +68,6 @@ export function SheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
         activeOffsetY={PAN_ACTIVATION_OFFSET_Y}
-        animatedIndex={animatedIndex}
         animationConfigs={animationConfigs}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}

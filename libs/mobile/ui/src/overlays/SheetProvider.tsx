@@ -6,11 +6,17 @@ import { SheetContext } from './sheetContext';
 export interface SheetProviderProps {
   /** The accessible name of the backdrop. */
   closeLabel: string;
+  /** Renders what stays visible above the sheets. */
+  renderOverlay: (isSheetOpen: boolean) => ReactNode;
   children: ReactNode;
 }
 
 /** Draws sheets above `children`, which it hides from screen readers while a sheet is open. */
-export function SheetProvider({ closeLabel, children }: SheetProviderProps): React.JSX.Element {
+export function SheetProvider({
+  closeLabel,
+  renderOverlay,
+  children,
+}: SheetProviderProps): React.JSX.Element {
   const [openCount, setOpenCount] = useState(0);
   const host = useMemo(() => {
     function registerOpenSheet(): () => void {
@@ -29,6 +35,7 @@ export function SheetProvider({ closeLabel, children }: SheetProviderProps): Rea
           </View>
         </PortalProvider>
       </View>
+      {renderOverlay(openCount > 0)}
     </SheetContext>
   );
 }
