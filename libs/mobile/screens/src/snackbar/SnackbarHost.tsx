@@ -1,6 +1,7 @@
 import { Snackbar, spacing } from '@snipstow/ui';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useUiStores } from '../app/uiStores';
@@ -9,13 +10,13 @@ const ACTION_DURATION_MS = 10_000;
 const MESSAGE_DURATION_MS = 5_000;
 
 export interface SnackbarHostProps {
-  /** Moves the snackbar to the top, where it covers none of the sheet's controls. */
   isSheetOpen: boolean;
 }
 
 /** Lives above the navigator, so a snackbar survives navigation. */
 export function SnackbarHost({ isSheetOpen }: SnackbarHostProps): React.JSX.Element | null {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { snackbar, bottomOffset, dismissSnackbar } = useStore(useUiStores().snackbarStore);
 
   useEffect(() => {
@@ -27,7 +28,8 @@ export function SnackbarHost({ isSheetOpen }: SnackbarHostProps): React.JSX.Elem
 
   if (snackbar === null) return null;
   const { message, action } = snackbar;
-  const position = isSheetOpen ? { top: insets.top } : { bottom: bottomOffset + spacing.sm };
+  const isBottomCovered = isSheetOpen || isKeyboardVisible;
+  const position = isBottomCovered ? { top: insets.top } : { bottom: bottomOffset + spacing.sm };
 
   function handleActionPress(): void {
     dismissSnackbar();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../controls/TextButton';
 import { useIsLargeText } from '../metrics';
 import { useTheme } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -26,6 +27,8 @@ export function Banner({
   const actionButton = action && (
     <TextButton {...action} variant="label" weight="semibold" color={text} />
   );
+
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>

@@ -32,6 +32,7 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={isDisabled}
+      needsOffscreenAlphaCompositing={isDisabled}
       android_ripple={{ color: colors.pressed, foreground: true }}
       style={[styles.touchable, isDisabled && styles.disabled, style]}
       {...pressableProps}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '../content/Text';
 import { useTheme } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -14,6 +15,8 @@ export interface FieldProps {
 
 /** A label above a control, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps): React.JSX.Element {
+  useAnnouncement(error);
+
   return (
     <View style={styles.field}>
       <Text variant="label" weight="semibold">

@@ -67,6 +67,7 @@ export function ConfirmationDialog({
     >
       <ScrollView
         alwaysBounceVertical={false}
+        onAccessibilityEscape={() => selectChoice('cancel')}
         style={[styles.panel, { backgroundColor: colors.surface }]}
       >
         <Text role="heading" variant="heading" style={styles.title}>

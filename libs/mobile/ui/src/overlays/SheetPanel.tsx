@@ -57,6 +57,7 @@ export function SheetPanel({
     <View
       aria-modal={isOpen}
       aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
       <Animated.View style={[styles.backdrop, { opacity: backdropOpacity }]}>

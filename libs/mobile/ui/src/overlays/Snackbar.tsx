@@ -1,10 +1,10 @@
 import { durationsMs, radii, shadows, spacing } from '@snipstow/design-tokens';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
 import { useTheme } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 
 const ENTERING_ANIMATION = FadeIn.duration(durationsMs.medium).reduceMotion(ReduceMotion.Never);
 
@@ -15,11 +15,8 @@ export interface SnackbarProps {
 
 export function Snackbar({ message, action }: SnackbarProps): React.JSX.Element {
   const { colors } = useTheme();
-  const announcement = action ? `${message}. ${action.label}` : message;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(action ? `${message}. ${action.label}` : message);
 
   return (
     <Animated.View
