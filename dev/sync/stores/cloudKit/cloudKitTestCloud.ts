@@ -6,15 +6,26 @@ import { DEFAULT_ACCOUNT_ID } from '../../../fakeSyncStore';
 import { createDeviceState } from '../deviceState';
 import type { AdapterConnection, TestCloud } from '../testCloud';
 import { createMockCloudKitModule, type CloudKitLimits } from './mockCloudKitModule';
-import { createPrivateDatabase, putEntry, type PrivateDatabase } from './privateDatabase';
+import {
+  createPrivateDatabase,
+  eraseZones,
+  putEntry,
+  type PrivateDatabase,
+} from './privateDatabase';
+
+interface CloudKitConnection extends AdapterConnection {
+  cloudKitModule: CloudKitModule;
+}
+
+interface CloudKitTestCloud extends TestCloud<CloudKitConnection> {
+  resetKeychain: () => void;
+}
 
 /** Runs the iOS store on a mock of its native module. */
 export function createCloudKitTestCloud({
   pageSize = 200,
   maxBatchSize = 400,
-}: Partial<CloudKitLimits> = {}): TestCloud<
-  AdapterConnection & { cloudKitModule: CloudKitModule }
-> {
+}: Partial<CloudKitLimits> = {}): CloudKitTestCloud {
   const database = createPrivateDatabase();
   const databasesByAccountId: Record<string, PrivateDatabase> = { [DEFAULT_ACCOUNT_ID]: database };
 
@@ -41,11 +52,8 @@ export function createCloudKitTestCloud({
         .filter(([recordName]) => recordName.startsWith(getRecordName('')))
         .map(([, { payload }]) => parseJsonOrText(payload)),
     listImagePaths: () => [...(database.zones?.images.keys() ?? [])],
-    eraseData() {
-      database.zones = null;
-      database.missingZoneCode = 'userDeletedZone';
-      database.tokenEpoch += 1;
-    },
+    eraseData: () => eraseZones(database, 'userDeletedZone'),
+    resetKeychain: () => eraseZones(database, 'encryptedDataReset'),
     expireCursors() {
       database.tokenEpoch += 1;
     },

@@ -7,6 +7,7 @@ import type { DeviceState } from '../deviceState';
 import {
   createFailure,
   createZones,
+  eraseZones,
   fetchChanges,
   fetchEntries,
   saveEntries,
@@ -97,7 +98,15 @@ export function createMockCloudKitModule(options: MockOptions): CloudKitModule {
     createZones() {
       const database = getDatabase();
       return sendRequest('createZones', () => {
-        createZones(database);
+        // Saving an undecryptable zone again does not make it usable.
+        if (database.missingZoneCode !== 'encryptedDataReset') createZones(database);
+        return SUCCESS;
+      });
+    },
+    deleteZones() {
+      const database = getDatabase();
+      return sendRequest('deleteZones', () => {
+        eraseZones(database, 'zoneNotFound');
         return SUCCESS;
       });
     },

@@ -14,7 +14,7 @@ export interface Zones {
 /** One iCloud account's private database. */
 export interface PrivateDatabase {
   zones: Zones | null;
-  missingZoneCode: 'zoneNotFound' | 'userDeletedZone';
+  missingZoneCode: 'zoneNotFound' | 'userDeletedZone' | 'encryptedDataReset';
   lastSequence: number;
   /** Change tokens of an earlier epoch are expired. */
   tokenEpoch: number;
@@ -34,6 +34,15 @@ export function createPrivateDatabase(): PrivateDatabase {
 
 export function createZones(database: PrivateDatabase): Zones {
   return (database.zones ??= { entries: new Map(), images: new Map() });
+}
+
+export function eraseZones(
+  database: PrivateDatabase,
+  missingZoneCode: PrivateDatabase['missingZoneCode'],
+): void {
+  database.zones = null;
+  database.missingZoneCode = missingZoneCode;
+  database.tokenEpoch += 1;
 }
 
 export function putEntry(database: PrivateDatabase, recordName: string, payload: string): void {

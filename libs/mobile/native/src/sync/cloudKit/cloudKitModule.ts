@@ -1,5 +1,5 @@
 export interface CloudKitError {
-  /** The case name of a `CKError.Code`, `fileWriteOutOfSpace`, or `other`. */
+  /** The case name of a `CKError.Code`, `encryptedDataReset`, `fileWriteOutOfSpace` or `other`. */
   code: string;
   message: string;
   retryAfterSeconds?: number;
@@ -35,6 +35,7 @@ export interface CloudKitModule {
   getAccountStatus: () => NativeCall<AccountStatus>;
   getAccountId: () => NativeCall<string>;
   createZones: () => NativeCall<true>;
+  deleteZones: () => NativeCall<true>;
   fetchChanges: (changeToken: string | null) => NativeCall<CloudKitChanges>;
   /** Reports `unknownItem` for each missing record. */
   fetchEntries: (recordNames: string[]) => NativeCall<CloudKitEntry[]>;

@@ -12,6 +12,7 @@ const SYNC_ERROR_CODES: Partial<Record<string, SyncErrorCode>> = {
   serviceUnavailable: 'rateLimited',
   zoneBusy: 'rateLimited',
   quotaExceeded: 'quotaExceeded',
+  encryptedDataReset: 'cloudDataErased',
   zoneNotFound: 'cloudDataErased',
   userDeletedZone: 'cloudDataErased',
 };

@@ -1,7 +1,7 @@
 import { SyncError, type IdGenerator, type PullPage, type SyncCallOptions } from '@snipstow/core';
 import { z } from 'zod';
 import { parseJsonOrText } from '../parseJsonOrText';
-import type { CloudKitChanges } from './cloudKitModule';
+import type { CloudKitChanges, CloudKitEntry, CloudKitResult } from './cloudKitModule';
 import { getFoundValue, getValue, hasCloudKitError, throwUnexpectedError } from './cloudKitResult';
 import type { CloudKitSession } from './cloudKitSession';
 
@@ -10,14 +10,20 @@ const GENERATION_RECORD_NAME = 'generation';
 
 const cursorSchema = z.object({ generationId: z.string(), changeToken: z.string().nullable() });
 
+function fetchGeneration(
+  session: CloudKitSession,
+  options: SyncCallOptions,
+): Promise<CloudKitResult<CloudKitEntry[]>> {
+  return session.sendRequest(options, (cloudKit) =>
+    cloudKit.fetchEntries([GENERATION_RECORD_NAME]),
+  );
+}
+
 async function fetchGenerationId(
   session: CloudKitSession,
   options: SyncCallOptions,
 ): Promise<string | undefined> {
-  const result = await session.sendRequest(options, (cloudKit) =>
-    cloudKit.fetchEntries([GENERATION_RECORD_NAME]),
-  );
-  return getFoundValue(result)?.[0]?.payload;
+  return getFoundValue(await fetchGeneration(session, options))?.[0]?.payload;
 }
 
 async function fetchChanges(
@@ -32,12 +38,22 @@ async function fetchChanges(
   return isExpired ? fetchChanges(session, null, options) : getValue(result);
 }
 
+/** After a reset of the iCloud Keychain, the zones exist but nothing can decrypt them. */
+async function deleteUndecryptableZones(
+  session: CloudKitSession,
+  options: SyncCallOptions,
+): Promise<void> {
+  if (!hasCloudKitError(await fetchGeneration(session, options), 'encryptedDataReset')) return;
+  throwUnexpectedError(await session.sendRequest(options, (cloudKit) => cloudKit.deleteZones()));
+}
+
 /** Creates the zones and the generation record, unless another device already has. */
 export async function createInitialCursor(
   session: CloudKitSession,
   idGenerator: IdGenerator,
   options: SyncCallOptions,
 ): Promise<string> {
+  await deleteUndecryptableZones(session, options);
   throwUnexpectedError(await session.sendRequest(options, (cloudKit) => cloudKit.createZones()));
   const entry = { recordName: GENERATION_RECORD_NAME, payload: idGenerator.generateId() };
   const result = await session.sendRequest(options, (cloudKit) => cloudKit.saveEntries([entry]));

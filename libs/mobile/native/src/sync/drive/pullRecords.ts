@@ -16,6 +16,8 @@ const cursorSchema = z.object({
   pageToken: z.string(),
   /** Record files that precede `pageToken` and are not downloaded yet. */
   unreadFileIds: z.array(z.string()),
+  /** Every record file seen so far. Null once a later listing has confirmed the first one. */
+  knownFileIds: z.array(z.string()).nullable(),
 });
 
 type DriveCursor = z.infer<typeof cursorSchema>;
@@ -32,13 +34,15 @@ export async function createInitialCursor(
   // The token precedes the listing, so the change feed reports any file that is written during it.
   const pageToken = await getStartPageToken(client);
   const files = await listFiles(client, [RECORD_FILE_NAME, MARKER_FILE_NAME]);
+  const fileIds = files.filter((file) => file.name === RECORD_FILE_NAME).map((file) => file.id);
   return {
     markerFileId:
       markerFileId ??
       files.find((file) => file.name === MARKER_FILE_NAME)?.id ??
       (await createEmptyFile(client, MARKER_FILE_NAME)).id,
     pageToken,
-    unreadFileIds: files.filter((file) => file.name === RECORD_FILE_NAME).map((file) => file.id),
+    unreadFileIds: fileIds,
+    knownFileIds: fileIds,
   };
 }
 
@@ -53,30 +57,51 @@ async function restartCursor(
   throw new SyncError('refused', `Drive rejected its current pageToken ${rejectedPageToken}`);
 }
 
+/**
+ * A listing can lag, so the first one may omit a file that precedes the start token. A listing that
+ * shows a file from the change feed has caught up with that token.
+ */
+async function addOmittedFiles(client: DriveClient, cursor: DriveCursor): Promise<DriveCursor> {
+  const { knownFileIds, unreadFileIds } = cursor;
+  if (knownFileIds === null || unreadFileIds.length === 0) return cursor;
+  const fileIds = (await listFiles(client, [RECORD_FILE_NAME])).map((file) => file.id);
+  const omittedFileIds = fileIds.filter((fileId) => !knownFileIds.includes(fileId));
+  const isListingCurrent = unreadFileIds.some((fileId) => fileIds.includes(fileId));
+  return {
+    ...cursor,
+    unreadFileIds: [...omittedFileIds, ...unreadFileIds],
+    knownFileIds: isListingCurrent ? null : [...knownFileIds, ...omittedFileIds],
+  };
+}
+
 async function readChangeFeed(
   client: DriveClient,
   generation: Generation,
-  pageToken: string,
+  since: DriveCursor,
 ): Promise<{ cursor: DriveCursor; hasMore: boolean }> {
   const { markerFileId, pushedFileIds, fileIdsByImagePath } = generation;
-  const page = await listChanges(client, pageToken);
-  if (page === null)
-    return { cursor: await restartCursor(client, generation, pageToken), hasMore: true };
+  const page = await listChanges(client, since.pageToken);
+  if (page === null) {
+    return { cursor: await restartCursor(client, generation, since.pageToken), hasMore: true };
+  }
 
-  const unreadFileIds: string[] = [];
+  const recordFileIds: string[] = [];
   for (const { fileId, file } of page.changes) {
     if (fileId === markerFileId || file?.name === MARKER_FILE_NAME) {
       await assertNotErased(client, generation);
     } else if (file?.name === RECORD_FILE_NAME) {
-      if (!pushedFileIds.has(fileId)) unreadFileIds.push(fileId);
+      recordFileIds.push(fileId);
     } else if (file) {
       fileIdsByImagePath.set(file.name, fileId);
     }
   }
-  return {
-    cursor: { markerFileId, pageToken: page.pageToken, unreadFileIds },
-    hasMore: page.hasMore,
+  const cursor = {
+    markerFileId,
+    pageToken: page.pageToken,
+    unreadFileIds: recordFileIds.filter((fileId) => !pushedFileIds.has(fileId)),
+    knownFileIds: since.knownFileIds && [...since.knownFileIds, ...recordFileIds],
   };
+  return { cursor: await addOmittedFiles(client, cursor), hasMore: page.hasMore };
 }
 
 /** Returns at most one record file per page. */
@@ -88,7 +113,7 @@ export async function pullRecords(
   const { cursor, hasMore } =
     since.unreadFileIds.length > 0
       ? { cursor: since, hasMore: true }
-      : await readChangeFeed(client, generation, since.pageToken);
+      : await readChangeFeed(client, generation, since);
   const [fileId, ...unreadFileIds] = cursor.unreadFileIds;
   if (fileId === undefined) return { records: [], cursor: JSON.stringify(cursor), hasMore };
   const bytes = await downloadFile(client, fileId);
