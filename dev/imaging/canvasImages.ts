@@ -30,6 +30,18 @@ export function getSize(image: Image): ImageSize {
   return { width: image.width(), height: image.height() };
 }
 
+/** Returns four bytes per pixel: red, green, blue and alpha. */
+export function readPixels(canvasKit: CanvasKit, image: Image): Uint8Array {
+  const pixels = image.readPixels(0, 0, {
+    ...getSize(image),
+    colorType: canvasKit.ColorType.RGBA_8888,
+    alphaType: canvasKit.AlphaType.Unpremul,
+    colorSpace: canvasKit.ColorSpace.SRGB,
+  });
+  if (pixels === null) throw new Error('readPixels returned null');
+  return pixels as Uint8Array;
+}
+
 export function drawEncodedImage(
   canvasKit: CanvasKit,
   { width, height }: ImageSize,

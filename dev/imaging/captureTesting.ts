@@ -8,7 +8,8 @@ import {
 } from '@snipstow/feature-capture';
 import { createItemInTransaction } from '@snipstow/feature-items';
 import { writeTemporaryFile } from '../temporaryFile';
-import { createTestServices, type TestServices } from '../testing/createTestServices';
+import { createTestServices, type TestServices } from '../testing';
+import { readImageFile, readPixels } from './canvasImages';
 import { createTestPhoto, type TestPhotoOptions } from './testPhoto';
 
 export type CaptureTestServices = TestServices & CaptureServices;
@@ -32,13 +33,15 @@ export function createPhotoSource(
   return () => Promise.all(files.map((bytes) => writeTemporaryFile(services, bytes, 'jpg')));
 }
 
-export async function insertUnnamedItems(services: TestServices, itemCount: number): Promise<void> {
+/** Ignores the free limit, as sync does. */
+export async function insertFillerItems(services: TestServices, itemCount: number): Promise<void> {
   await services.database.runTransaction(async (transaction) => {
     for (let index = 0; index < itemCount; index += 1) {
       await createItemInTransaction(services, transaction, {});
     }
   });
   services.clock.advanceTime(1);
+  services.events.emit('itemsChanged', { source: 'remote' });
 }
 
 /** Lists the children that have a photo, oldest first. */
@@ -66,4 +69,13 @@ export async function listUnreferencedFiles({
   return [fileStore.dataDirectory, fileStore.cacheDirectory]
     .flatMap(fileStore.listFilePaths)
     .filter((path) => !referencedPaths.includes(path));
+}
+
+/** A test photo has no white, so a white first opaque pixel can only be the outline. */
+export function hasWhiteOutline(services: TestServices, thumbPath: string): Promise<boolean> {
+  return readImageFile(services, resolveImagePath(services.fileStore, thumbPath), (image) => {
+    const pixels = readPixels(services.canvasKit, image);
+    const alphaOffset = pixels.findIndex((value, offset) => offset % 4 === 3 && value === 255);
+    return alphaOffset > 3 && Math.min(...pixels.subarray(alphaOffset - 3, alphaOffset)) >= 250;
+  });
 }

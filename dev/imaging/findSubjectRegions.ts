@@ -10,7 +10,9 @@ export interface SubjectRegion {
   bounds: ImageRectangle;
 }
 
-const MAX_BACKGROUND_CHANNEL_DIFFERENCE = 18;
+const MAX_BACKGROUND_CHANNEL_DIFFERENCE = 12;
+const MAX_HOLE_CHANNEL_DIFFERENCE = 1;
+const MIN_WHITE_CHANNEL_VALUE = 235;
 const MIN_UNIFORM_BORDER_RATIO = 0.95;
 const MIN_SUBJECT_AREA_RATIO = 0.004;
 
@@ -22,12 +24,23 @@ function listBorderIndexes({ width, height }: ImageSize): number[] {
 }
 
 /** The top left pixel defines the background color. */
-function hasBackgroundColor({ pixels }: Bitmap, index: number): boolean {
+function hasBackgroundColor({ pixels }: Bitmap, index: number, maxDifference: number): boolean {
   for (let channel = 0; channel < 3; channel += 1) {
     const difference = (pixels[index * 4 + channel] ?? 0) - (pixels[channel] ?? 0);
-    if (Math.abs(difference) > MAX_BACKGROUND_CHANNEL_DIFFERENCE) return false;
+    if (Math.abs(difference) > maxDifference) return false;
   }
   return true;
+}
+
+/** Finds enclosed background, as in a mug's handle. Enclosed white is more likely the subject. */
+function listHoleIndexes(bitmap: Bitmap, visitedFlags: Uint8Array): number[] {
+  if (Math.min(...bitmap.pixels.subarray(0, 3)) >= MIN_WHITE_CHANNEL_VALUE) return [];
+  const indexes: number[] = [];
+  visitedFlags.forEach((flag, index) => {
+    if (flag === 0 && hasBackgroundColor(bitmap, index, MAX_HOLE_CHANNEL_DIFFERENCE))
+      indexes.push(index);
+  });
+  return indexes;
 }
 
 /** A flood fill. It marks each returned index in `visitedFlags`, and skips marked ones. */
@@ -67,13 +80,15 @@ function getRegionBounds({ width, height }: ImageSize, pixelIndexes: number[]): 
 
 /** Returns the separate regions on a uniform background, and none for any other background. */
 export function findSubjectRegions(bitmap: Bitmap): SubjectRegion[] {
-  const isBackground = (index: number): boolean => hasBackgroundColor(bitmap, index);
+  const isBackground = (index: number): boolean =>
+    hasBackgroundColor(bitmap, index, MAX_BACKGROUND_CHANNEL_DIFFERENCE);
   const borderIndexes = listBorderIndexes(bitmap);
   const uniformBorderRatio = borderIndexes.filter(isBackground).length / borderIndexes.length;
   if (uniformBorderRatio < MIN_UNIFORM_BORDER_RATIO) return [];
 
   const visitedFlags = new Uint8Array(bitmap.width * bitmap.height);
   fillRegion(bitmap.width, visitedFlags, borderIndexes, isBackground);
+  fillRegion(bitmap.width, visitedFlags, listHoleIndexes(bitmap, visitedFlags), isBackground);
 
   const regions: SubjectRegion[] = [];
   for (let seed = visitedFlags.indexOf(0); seed !== -1; seed = visitedFlags.indexOf(0, seed)) {

@@ -1,5 +1,7 @@
 import { useServices } from '@snipstow/core';
-import { createContext, useContext, useState, type PropsWithChildren } from 'react';
+import { ARCHIVE_QUERY_KEY } from '@snipstow/feature-items';
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { createCaptureServices, type CaptureServices } from './captureServices';
 
 const CaptureContext = createContext<CaptureServices | null>(null);
@@ -8,6 +10,19 @@ const CaptureContext = createContext<CaptureServices | null>(null);
 export function CaptureProvider({ children }: PropsWithChildren): React.JSX.Element {
   const services = useServices();
   const [captureServices] = useState(() => createCaptureServices(services));
+  const queryClient = useQueryClient();
+
+  // Queued photos count toward the limit, but queuing one emits no itemsChanged event.
+  useEffect(
+    () =>
+      captureServices.batchStore.subscribe(() => {
+        void queryClient.invalidateQueries({
+          queryKey: [...ARCHIVE_QUERY_KEY, 'remainingItemCount'],
+        });
+      }),
+    [captureServices, queryClient],
+  );
+
   return <CaptureContext value={captureServices}>{children}</CaptureContext>;
 }
 

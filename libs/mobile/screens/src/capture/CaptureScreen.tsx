@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useServices } from '@snipstow/core';
 import {
   useBatchEntries,
@@ -5,7 +6,7 @@ import {
   type CaptureMode,
   type PhotoSource,
 } from '@snipstow/feature-capture';
-import { Pill } from '@snipstow/ui';
+import { Pill, useBackHandler } from '@snipstow/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReturnToContainer } from '../navigation/navigationHooks';
@@ -43,9 +44,9 @@ export function CaptureScreen({
     else if (camera.problem !== null) navigation.navigate('NameItems', { parentId });
   });
 
-  /** Ignores the second tap of a double tap. */
+  /** The screen still receives taps while the next one slides in. */
   function captureOnce(getPhotos: PhotoSource): void {
-    if (navigation.isFocused() && !capture.isCapturing()) capture.requestCapture(getPhotos);
+    if (navigation.isFocused()) capture.requestCaptureOnce(getPhotos);
   }
 
   /** Leaving stops the camera, which would cancel a shot that it has not delivered yet. */
@@ -56,6 +57,8 @@ export function CaptureScreen({
   function closeScreen(): void {
     leaveAfterCaptures(() => (itemCount > 0 ? returnToContainer(parentId) : navigation.goBack()));
   }
+
+  useBackHandler(useIsFocused(), closeScreen);
 
   if (camera.problem !== null) {
     return (

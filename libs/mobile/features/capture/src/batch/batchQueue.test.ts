@@ -3,7 +3,7 @@ import {
   createCaptureTestServices,
   createPhotoSource,
   getStoredImageSize,
-  insertUnnamedItems,
+  insertFillerItems,
   listCapturedItems,
   listUnreferencedFiles,
 } from '@snipstow/dev/imaging/captureTesting';
@@ -207,7 +207,7 @@ it('refuses a selection of more than 50 photos and keeps no file', async () => {
 });
 
 describe('near the free limit', () => {
-  beforeEach(() => insertUnnamedItems(services, 198));
+  beforeEach(() => insertFillerItems(services, 198));
 
   it('counts queued photos and refuses before taking the next one', async () => {
     await services.imageMutex.acquire();
@@ -232,7 +232,7 @@ describe('near the free limit', () => {
     const releaseMutex = await services.imageMutex.acquire();
     await queuePhotos([{}, {}]);
 
-    await insertUnnamedItems(services, 1);
+    await insertFillerItems(services, 1);
     releaseMutex();
     await waitForQueue(services);
 

@@ -4,7 +4,7 @@ import {
   createCaptureTestServices,
   createPhotoSource,
   getStoredImageSize,
-  insertUnnamedItems,
+  insertFillerItems,
   listCapturedItems,
   listUnreferencedFiles,
 } from '@snipstow/dev/imaging/captureTesting';
@@ -118,6 +118,21 @@ describe('prepareReview', () => {
     expect(review).toMatchObject({ cutout: { fallbackReason: null }, subjects: [] });
   });
 
+  it('keeps no subject thumbnail when the second one cannot be rendered', async () => {
+    services.cutout.setSubjectCount(2);
+    const { segmentSubjects } = services.cutout;
+    services.cutout.segmentSubjects = async (path) => {
+      const subjects = await segmentSubjects(path);
+      await services.fileStore.deletePath(subjects[1].pngPath);
+      return subjects;
+    };
+
+    const { review } = await reviewPhoto();
+
+    expect(review.subjects).toEqual([]);
+    expect(await listUnreferencedFiles(services)).toEqual([]);
+  });
+
   it('keeps the draft and no other file when the disk is full', async () => {
     jest
       .spyOn(services.cutout, 'segment')
@@ -179,7 +194,7 @@ describe('saveDraft', () => {
 
   it('keeps the draft when the limit was reached after the shot', async () => {
     const draft = await reviewPhoto();
-    await insertUnnamedItems(services, 200);
+    await insertFillerItems(services, 200);
 
     await expect(saveCutout(draft)).rejects.toMatchObject({ code: 'itemLimitReached' });
 
@@ -242,7 +257,7 @@ describe('saveSubjects', () => {
   });
 
   it('saves nothing when the subjects exceed the free limit', async () => {
-    await insertUnnamedItems(services, 197);
+    await insertFillerItems(services, 197);
     const draft = await reviewPhoto();
 
     const result = saveSubjects(services, draft, draft.review.subjects);

@@ -3,7 +3,7 @@ import { assertCapacity } from '@snipstow/domain';
 import { getRemainingItemCount } from '@snipstow/feature-items';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { resumeCapture, retryFailedDrafts } from '../batch/batchQueue';
 import { clearFinishedEntries, subscribeToErrors } from '../batch/batchStore';
 import { capturePhotos, type PhotoSource } from '../capturePhotos';
@@ -13,7 +13,8 @@ import type { DraftTarget } from '../drafts/draftSteps';
 interface PhotoCapture {
   /** Requests run one after another, so each sees the capacity that the previous one left. */
   requestCapture: (getPhotos: PhotoSource) => void;
-  isCapturing: () => boolean;
+  /** Does nothing while an earlier call is unfinished, so a double tap makes one request. */
+  requestCaptureOnce: (getPhotos: PhotoSource) => void;
   waitForCaptures: () => Promise<void>;
 }
 
@@ -41,17 +42,26 @@ export function usePhotoCapture(
 ): PhotoCapture {
   const services = useCaptureServices();
   const [mutex] = useState(() => new Mutex());
-  const mutation = useMutation({ mutationFn: (capture: Promise<void>) => capture });
+  const hasPendingRequestRef = useRef(false);
+  // A mutation starts asynchronously, after the next tap could arrive, so it only reports failures.
+  const { mutate: reportFailure } = useMutation({
+    mutationFn: (capture: Promise<void>) => capture,
+  });
 
-  async function runCapture(getPhotos: PhotoSource): Promise<void> {
-    const [firstDraft] = await capturePhotos(services, getPhotos, target);
-    if (firstDraft !== undefined) onCaptured(firstDraft);
+  function runCapture(getPhotos: PhotoSource): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const [firstDraft] = await capturePhotos(services, getPhotos, target);
+      if (firstDraft !== undefined) onCaptured(firstDraft);
+    });
   }
 
   return {
-    // The mutex is locked before the next tap can arrive; the mutation only reports a failure.
-    requestCapture: (getPhotos) => mutation.mutate(mutex.runExclusive(() => runCapture(getPhotos))),
-    isCapturing: () => mutex.isLocked(),
+    requestCapture: (getPhotos) => reportFailure(runCapture(getPhotos)),
+    requestCaptureOnce: (getPhotos) => {
+      if (hasPendingRequestRef.current) return;
+      hasPendingRequestRef.current = true;
+      reportFailure(runCapture(getPhotos).finally(() => (hasPendingRequestRef.current = false)));
+    },
     waitForCaptures: () => mutex.waitForUnlock(),
   };
 }

@@ -1,5 +1,5 @@
 import { resolveImagePath, type ImageRectangle, type ImageSize } from '@snipstow/core';
-import { assertUsablePhoto } from './assertUsablePhoto';
+import { assertPhotoExists, assertUsablePhoto } from './assertUsablePhoto';
 import { moveToImageDirectory, type FileScope } from './fileScope';
 
 const MAX_FREE_PHOTO_DIMENSION = 1600;
@@ -38,6 +38,7 @@ export async function cropPhoto(
 export async function createWorkingCopy(scope: FileScope, photoPath: string): Promise<WorkingCopy> {
   const { fileStore, imageProcessor } = scope.services;
   const path = resolveImagePath(fileStore, photoPath);
+  await assertPhotoExists(fileStore, path);
   const photoSize = await imageProcessor.getImageSize(path);
   const scale = MAX_WORKING_COPY_DIMENSION / Math.max(photoSize.width, photoSize.height);
   if (scale >= 1) return { path, photoSize, scale: 1 };

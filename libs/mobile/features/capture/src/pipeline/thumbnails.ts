@@ -1,6 +1,7 @@
 import { CutoutError, resolveImagePath, StorageError, type ThumbnailStyle } from '@snipstow/core';
 import type { CutoutResult, DraftSubject } from '@snipstow/database';
 import type { ItemImages } from '@snipstow/domain';
+import { deleteImageFiles } from '@snipstow/feature-items';
 import type { FileScope } from './fileScope';
 import { getSubjectCrop, type WorkingCopy } from './photos';
 import { runSegmentation } from './runSegmentation';
@@ -52,25 +53,32 @@ export async function resolveThumbnail(
   };
 }
 
-/** Returns no subject unless there are several. A failed segmentation only withholds the offer. */
+/** Returns no subject unless there are several. Rejects only for a full disk. */
 export async function createSubjectThumbnails(
   scope: FileScope,
   photo: WorkingCopy,
 ): Promise<DraftSubject[]> {
   const { services } = scope;
-  const subjects = await runSegmentation(services, () =>
-    services.cutout.segmentSubjects(photo.path),
-  ).catch((error: unknown) => {
-    services.logger.logError(`Failed to separate the subjects of path ${photo.path}`, error);
-    return [];
-  });
-  for (const subject of subjects) scope.addTemporaryFile(subject.pngPath);
-  if (subjects.length < 2) return [];
-
   const draftSubjects: DraftSubject[] = [];
-  for (const subject of subjects) {
-    const thumbPath = await storeThumbnail(scope, subject.pngPath, 'cutout');
-    draftSubjects.push({ thumbPath, crop: getSubjectCrop(photo, subject.bounds) });
+  try {
+    const subjects = await runSegmentation(services, () =>
+      services.cutout.segmentSubjects(photo.path),
+    );
+    for (const subject of subjects) scope.addTemporaryFile(subject.pngPath);
+    if (subjects.length < 2) return [];
+
+    for (const subject of subjects) {
+      const thumbPath = await storeThumbnail(scope, subject.pngPath, 'cutout');
+      draftSubjects.push({ thumbPath, crop: getSubjectCrop(photo, subject.bounds) });
+    }
+    return draftSubjects;
+  } catch (error) {
+    if (error instanceof StorageError) throw error;
+    services.logger.logError(`Failed to separate the subjects of path ${photo.path}`, error);
+    await deleteImageFiles(
+      services,
+      draftSubjects.map((subject) => subject.thumbPath),
+    );
+    return [];
   }
-  return draftSubjects;
 }

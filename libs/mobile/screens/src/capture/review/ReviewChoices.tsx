@@ -1,12 +1,11 @@
 import type { ThumbnailStyle } from '@snipstow/core';
 import type { DraftReview } from '@snipstow/feature-capture';
-import { Icon, Skeleton, spacing, Text, useIsLargeText, useIsShortScreen } from '@snipstow/ui';
+import { spacing, Text, useIsLargeText, useIsShortScreen } from '@snipstow/ui';
 import type { TFunction } from 'i18next';
-import Scissors from 'lucide-react-native/icons/scissors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ItemImage } from '../../components/ItemImage';
 import { ChoiceCard } from './ChoiceCard';
+import { ChoicePicture } from './ChoicePicture';
 
 export type ReviewChoice = ThumbnailStyle | 'subjects';
 
@@ -75,17 +74,7 @@ export function ReviewChoices({
           style={isLargeText ? styles.wideCard : styles.tallCard}
           onPress={() => onSelect(choice)}
         >
-          <View style={[styles.picture, { width: size, height: size }]}>
-            {review === undefined && <Skeleton style={styles.skeleton} />}
-            {review && thumbPaths.length === 0 && <Icon icon={Scissors} size={32} />}
-            {thumbPaths.map((thumbPath) => (
-              <ItemImage
-                key={thumbPath}
-                thumbPath={thumbPath}
-                size={thumbPaths.length > 1 ? size / 2 - 1 : size}
-              />
-            ))}
-          </View>
+          <ChoicePicture thumbPaths={review && thumbPaths} size={size} />
           <Text
             variant="label"
             weight="semibold"
@@ -107,11 +96,4 @@ const styles = StyleSheet.create({
   wideCard: { flexDirection: 'row', gap: spacing.sm },
   tallLabel: { marginVertical: spacing.sm },
   wideLabel: { flex: 1, marginRight: spacing.xl },
-  picture: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'center',
-  },
-  skeleton: { width: '80%', height: '80%' },
 });

@@ -76,8 +76,9 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: 180,
+    justifyContent: 'flex-end',
+    minHeight: 160,
+    padding: spacing.lg,
     borderRadius: radii.sheet,
   },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },

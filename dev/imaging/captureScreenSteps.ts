@@ -1,0 +1,36 @@
+import { screen, type userEvent } from '@testing-library/react-native';
+import type { TestServices } from '../testing';
+import { completeAnimations, renderApp } from '../testing/screens';
+
+type User = ReturnType<typeof userEvent.setup>;
+
+/** Waits for an enabled control, presses it, and lets the result settle. */
+export async function pressControl(
+  user: User,
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'checkbox' = 'button',
+): Promise<void> {
+  await user.press(await screen.findByRole(role, { name, disabled: false }));
+  await completeAnimations();
+}
+
+/** Launches the app and opens Capture from Home. */
+export async function renderCamera(services: TestServices): Promise<User> {
+  const user = await renderApp(services);
+  await pressControl(user, /^(Add item|Take a photo)$/);
+  return user;
+}
+
+export async function renderBatchCamera(services: TestServices, shotCount: number): Promise<User> {
+  const user = await renderCamera(services);
+  await pressControl(user, 'Many items', 'radio');
+  for (let index = 0; index < shotCount; index += 1) await pressControl(user, 'Take photo');
+  return user;
+}
+
+/** Continues from Cutout Review and saves the item. */
+export async function saveReviewedPhoto(user: User, name: string): Promise<void> {
+  await pressControl(user, 'Continue');
+  await user.paste(screen.getByLabelText('Name'), name);
+  await pressControl(user, 'Save');
+}
