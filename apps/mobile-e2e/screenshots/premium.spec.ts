@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureScreenshot, changeOptions, openScenario, test } from '../support';
+import { pressButton } from '../support/navigation';
 
 async function openPremiumScreen(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -7,7 +8,7 @@ async function openPremiumScreen(page: Page): Promise<void> {
 }
 
 async function openUpgradePrompt(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Add item' }).click();
+  await pressButton(page, 'Add item');
 }
 
 async function captureNotice(page: Page, text: RegExp, name: string): Promise<void> {
@@ -28,7 +29,7 @@ for (const { name, scenario, openOffer } of OFFERS) {
     await purchaseButton.waitFor();
     await captureScreenshot(page, name);
 
-    await page.getByRole('button', { name: 'Restore purchase' }).click();
+    await pressButton(page, 'Restore purchase');
     await captureNotice(page, /^No purchase found/, `${name}-nothing-to-restore`);
     await changeOptions(page, { billing: 'cancelled' });
     await purchaseButton.click();
@@ -52,7 +53,7 @@ for (const { name, scenario, openOffer } of OFFERS) {
       preview.services.billing.setMode('notPremium');
       preview.services.billing.getProduct = () => new Promise(() => undefined);
     });
-    await page.getByRole('button', { name: 'Try again' }).click();
+    await pressButton(page, 'Try again');
     await captureScreenshot(page, `${name}-loading`);
   });
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureScreenshot, changeOptions, openScenario, test } from '../support';
+import { pressButton } from '../support/navigation';
 
 async function openSettingsRow(page: Page, name: RegExp): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -27,7 +28,7 @@ test('setting sheets', async ({ page }) => {
   for (const [sheetName, rowName] of Object.entries(rowNames)) {
     await openSettingsRow(page, rowName);
     await captureScreenshot(page, `settings-${sheetName}`);
-    await page.getByRole('button', { name: 'Done' }).click();
+    await pressButton(page, 'Done');
   }
 });
 
@@ -35,7 +36,7 @@ test('privacy', async ({ page }) => {
   await openScenario(page, 'empty');
   await openSettingsRow(page, /^Privacy/);
   await captureScreenshot(page, 'privacy');
-  await page.getByText(/^Its photos are removed/).scrollIntoViewIfNeeded();
+  await page.getByText(/^Its name, note and tags/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'privacy-end');
 });
 
@@ -49,10 +50,10 @@ test('tags', async ({ page }) => {
   await page.getByLabel('Tag name').fill('cables, chargers and adapters for travel');
   await captureScreenshot(page, 'tags-edit-too-long');
   await page.getByLabel('Tag name').fill('Winter');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await captureScreenshot(page, 'tags-merge');
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: 'Delete tag' }).click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Delete tag');
   await captureScreenshot(page, 'tags-delete');
 });
 
@@ -61,10 +62,10 @@ test('discarded', async ({ page }) => {
   await openSettingsRow(page, /^Discarded/);
   await page.getByRole('button', { name: 'Delete all' }).waitFor();
   await captureScreenshot(page, 'discarded');
-  await page.getByRole('button', { name: 'Delete all' }).click();
+  await pressButton(page, 'Delete all');
   await captureScreenshot(page, 'discarded-delete-all');
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: 'Restore Worn sneakers' }).click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Restore Worn sneakers');
   await page.getByText('Restored 1 item').waitFor();
   await captureScreenshot(page, 'discarded-restored');
 });

@@ -16,9 +16,9 @@ export function PurchaseControls({ onClose }: PurchaseControlsProps): React.JSX.
   const isPremium = useIsPremium();
   const flow = usePurchaseFlow();
   const notice = <PurchaseNotice outcome={flow.outcome} error={flow.error} />;
-  const isPromptComplete = isPremium && onClose !== undefined;
+  const isStoreUnavailable = hasErrorCode(flow.error, 'storeUnavailable');
 
-  if (isPromptComplete || hasErrorCode(flow.error, 'storeUnavailable')) {
+  if (onClose && (isPremium || isStoreUnavailable)) {
     return (
       <>
         {notice}
@@ -27,10 +27,11 @@ export function PurchaseControls({ onClose }: PurchaseControlsProps): React.JSX.
             {t('premium.makeRoom')}
           </Text>
         )}
-        {onClose && <Button label={t('common.done')} onPress={onClose} />}
+        <Button label={t('common.done')} onPress={onClose} />
       </>
     );
   }
+  if (isStoreUnavailable) return notice;
 
   return (
     <>

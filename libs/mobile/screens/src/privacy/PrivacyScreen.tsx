@@ -26,7 +26,7 @@ const TOPICS = [
 
 export function PrivacyScreen(): React.JSX.Element {
   const { t } = useTranslation();
-  const cloudName = t(`settings.privacy.cloudNames.${useServices().syncStore.provider}`);
+  const cloudName = t(`sync.providers.${useServices().syncStore.provider}`);
   const topics = TOPICS.filter(({ name }) => name !== 'mlKit' || Platform.OS === 'android');
 
   return (

@@ -50,7 +50,7 @@ export const premium = {
   },
   stillFree: "You're still on the free version.",
   stillPremium: 'Premium stays active, as last verified on {{date}}.',
-  makeRoom: 'Deleting or discarding items makes room for new ones.',
+  makeRoom: 'Deleting or discarding items makes room.',
 } as const;
 
 export const premiumErrors = {

@@ -70,7 +70,7 @@ export const settings = {
     emptyTitle: 'Nothing discarded',
     emptyMessage: {
       on: 'What you discard in Cleanup waits here, in case you change your mind.',
-      off: 'Turn on “Keep discarded items” in Settings, and what you discard in Cleanup will wait here.',
+      off: 'Turn on “Keep discarded items” in Settings to hold on to what you clear out.',
     },
     explanation:
       'A restored item goes back where it was, or to the top level if that container is gone.',
@@ -85,7 +85,6 @@ export const settings = {
   privacy: {
     title: 'Privacy',
     heading: 'Your things are your business',
-    cloudNames: { iCloud: 'iCloud', googleDrive: 'Google Drive' },
     topics: {
       collection: {
         title: 'No account, no tracking',
@@ -117,7 +116,7 @@ export const settings = {
       },
       deletion: {
         title: 'When you delete an item',
-        text: 'Its photos are removed from this phone, after the next sync if sync is on. Photos that were synced stay in your {{cloudName}} for at least 30 days. A hidden record with its name, note and tags remains, so that the deletion can reach your other devices.',
+        text: 'Its name, note and tags are removed from this phone at once. Its photos go too, after the next sync if sync is on. What was already synced can stay in your {{cloudName}} for 30 days or longer, and backups you exported earlier still hold the item.',
       },
     },
   },
