@@ -1,1 +1,4 @@
-export {};
+export * from './cloudFileRepository';
+export * from './pushQueue';
+export * from './skippedRecordRepository';
+export * from './syncStateRepository';

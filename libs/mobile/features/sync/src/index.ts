@@ -1,0 +1,4 @@
+export { getPendingPrompt, type SyncFailure, type SyncPrompt } from './engine/syncState';
+export * from './run/runSync';
+export type { RunServices } from './run/syncRun';
+export * from './SyncProvider';
