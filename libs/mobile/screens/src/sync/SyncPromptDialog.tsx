@@ -1,0 +1,32 @@
+import { useSyncCommandMutation, type SyncPrompt } from '@snipstow/feature-sync';
+import { ConfirmationDialog } from '@snipstow/ui';
+import { useTranslation } from 'react-i18next';
+import { useProviderName } from './useProviderName';
+
+export interface SyncPromptDialogProps {
+  prompt: SyncPrompt;
+  onClose: () => void;
+}
+
+export function SyncPromptDialog({ prompt, onClose }: SyncPromptDialogProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const provider = useProviderName();
+  const { mutate: runCommand } = useSyncCommandMutation();
+
+  return (
+    <ConfirmationDialog
+      title={t(`sync.prompts.${prompt}.title`)}
+      message={t(`sync.prompts.${prompt}.message`, { provider })}
+      actions={[
+        { label: t(`sync.prompts.${prompt}.approve`), onPress: () => runCommand('approveUpload') },
+        {
+          label: t(`sync.prompts.${prompt}.decline`),
+          variant: 'secondary',
+          onPress: () => runCommand('declineUpload'),
+        },
+      ]}
+      cancelLabel={t('sync.notNow')}
+      onClose={onClose}
+    />
+  );
+}
