@@ -1,5 +1,5 @@
 import { createDatabase, type Database, type SqlValue } from '@snipstow/core';
-import type { Database as SqliteConnection } from '@sqlite.org/sqlite-wasm';
+import type { Database as SqliteConnection, PreparedStatement } from '@sqlite.org/sqlite-wasm';
 import { loadSqlite } from './wasm/loadSqlite';
 
 /** Runs before a statement. It can record the statement, delay it, or throw to fail it. */
@@ -7,6 +7,8 @@ type StatementHook = (sql: string) => unknown;
 
 export interface MemoryDatabase extends Database {
   setStatementHook: (hook: StatementHook | null) => void;
+  /** Frees the memory at once, for a test that creates thousands of databases. */
+  close: () => void;
 }
 
 // Garbage collection does not free WebAssembly memory.
@@ -14,21 +16,17 @@ const connectionRegistry = new FinalizationRegistry<SqliteConnection>((connectio
   connection.close(),
 );
 
-/** Like op-sqlite on a phone, it runs only the first statement of `sql`. */
-function executeStatement<Row>(
-  connection: SqliteConnection,
-  sql: string,
-  parameters: readonly SqlValue[],
-): Row[] {
-  const statement = connection.prepare(sql);
-  try {
-    if (parameters.length > 0) statement.bind(parameters);
-    const rows: Row[] = [];
-    while (statement.step()) rows.push(statement.get({}) as Row);
-    return rows;
-  } finally {
-    statement.finalize();
+function readRows<Row>(statement: PreparedStatement, parameters: readonly SqlValue[]): Row[] {
+  if (parameters.length > 0) statement.bind(parameters);
+  const rows: Row[] = [];
+  let columnNames: string[] | undefined;
+  while (statement.step()) {
+    columnNames ??= statement.getColumnNames();
+    const entries = columnNames.map((name, index) => [name, statement.get(index)]);
+    rows.push(Object.fromEntries(entries) as Row);
   }
+  statement.reset(true);
+  return rows;
 }
 
 /** Creates an empty, unmigrated SQLite database. */
@@ -37,13 +35,19 @@ export async function createMemoryDatabase(): Promise<MemoryDatabase> {
   // sqlite-wasm logs each failed statement before it throws the same error.
   sqlite.config.warn = () => {};
   const connection = new sqlite.oo1.DB(':memory:');
+  const statementsBySql = new Map<string, PreparedStatement>();
   let statementHook: StatementHook | null = null;
 
   async function execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
     if (statementHook !== null) await statementHook(sql);
     try {
-      return executeStatement(connection, sql, parameters);
+      // Like op-sqlite on a phone, `prepare` compiles only the first statement of `sql`.
+      const statement = statementsBySql.get(sql) ?? connection.prepare(sql);
+      statementsBySql.set(sql, statement);
+      return readRows(statement, parameters);
     } catch (error) {
+      statementsBySql.get(sql)?.finalize();
+      statementsBySql.delete(sql);
       // Under Jest, SQLite's errors come from another realm and fail `instanceof Error`.
       throw new Error(`${String(error)} in statement: ${sql}`, { cause: error });
     }
@@ -52,6 +56,7 @@ export async function createMemoryDatabase(): Promise<MemoryDatabase> {
   connectionRegistry.register(execute, connection);
   return {
     ...createDatabase(async () => ({ execute })),
+    close: () => connection.close(),
     setStatementHook(hook) {
       statementHook = hook;
     },
