@@ -6,6 +6,7 @@ import {
   Switch,
   TextInput,
   type SwitchProps,
+  type TextInputProps,
 } from 'react-native';
 import { interceptProps } from './interceptProps';
 
@@ -52,6 +53,9 @@ export function installPolyfills(): void {
     ...props,
     activeThumbColor: props.thumbColor,
   }));
+  interceptProps<TextInputProps>(TextInput, (props) =>
+    props.submitBehavior === 'submit' ? { ...props, blurOnSubmit: false } : props,
+  );
   // React Navigation would set the page title to the route name.
   Object.defineProperty(document, 'title', { get: () => 'Snipstow', set: () => {} });
   // BottomSheetTextInput calls this on blur.
