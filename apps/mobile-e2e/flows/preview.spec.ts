@@ -80,7 +80,7 @@ test.describe('in a wide window', () => {
   test.use({ viewport: { width: 1280, height: 900 } });
 
   test('resets the framed app from the panel', async ({ page }) => {
-    await page.goto('/');
+    await openScenario(page, 'demo');
 
     await page.getByRole('button', { name: 'empty' }).click();
 

@@ -4,8 +4,11 @@ import type { ScenarioName } from '@snipstow/dev/samples/scenarios';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
 
+/** In a wide window, the app runs in the first frame. */
 async function waitForLaunch(page: Page): Promise<void> {
-  await page.waitForFunction(() => 'preview' in globalThis, null, { timeout: LAUNCH_TIMEOUT_MS });
+  await page.waitForFunction(() => 'preview' in (frames[0] ?? window), null, {
+    timeout: LAUNCH_TIMEOUT_MS,
+  });
 }
 
 /** Replaces all stored data with the scenario, and launches the app. */
