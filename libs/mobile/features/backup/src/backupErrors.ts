@@ -1,6 +1,7 @@
 import { CodedError } from '@snipstow/domain';
 
 export class BackupError extends CodedError<
+  | 'zipBackslashPath'
   | 'backupNotRecognized'
   | 'backupAmbiguous'
   | 'backupNewerFormat'

@@ -47,23 +47,20 @@ export function createBackupFlow(
   const mutex = new Mutex();
   let abortController = new AbortController();
 
+  function setStep(step: BackupStep | null): void {
+    store.setState({ step });
+  }
+
   function reportError(operation: BackupOperation, error: unknown): void {
     if (hasErrorCode(error, 'cancelled')) return onCancelled(operation);
     logger.logError(`Backup operation ${operation} failed`, error);
     haptics.playEffect('failure');
-    store.setState({ step: { name: 'failed', operation, error } });
-  }
-
-  function enqueueTask(operation: BackupOperation, task: () => Promise<BackupStep | null>): void {
-    mutex.runExclusive(task).then(
-      (step) => store.setState({ step }),
-      (error: unknown) => reportError(operation, error),
-    );
+    setStep({ name: 'failed', operation, error });
   }
 
   function startOperation(
     operation: BackupOperation,
-    task: (progress: ProgressOptions) => Promise<BackupStep | null>,
+    task: (progress: ProgressOptions) => Promise<void>,
   ): void {
     if (store.getState().step?.name === 'running') return;
     abortController = new AbortController();
@@ -72,22 +69,36 @@ export function createBackupFlow(
       if (!signal.aborted) store.setState({ fraction: Math.floor(fraction * 100) / 100 });
     }
     store.setState({ step: { name: 'running', operation }, fraction: 0 });
-    enqueueTask(operation, () => task({ signal, onProgress }));
+    mutex
+      .runExclusive(() => task({ signal, onProgress }))
+      .catch((error: unknown) => reportError(operation, error));
   }
 
-  async function showShareSheet(backup: ExportedBackup, wasShared: boolean): Promise<BackupStep> {
-    const isShared = await shareBackup(services, backup);
-    return { name: 'exported', backup, isShared: isShared || wasShared };
+  function shareExport(): void {
+    const { step } = store.getState();
+    if (step?.name !== 'exported') return;
+    shareBackup(services, step.backup).then(
+      (isShared) => {
+        if (isShared && store.getState().step === step) setStep({ ...step, isShared });
+      },
+      (error: unknown) => reportError('export', error),
+    );
   }
 
-  async function openPickedBackup(progress: ProgressOptions): Promise<BackupStep | null> {
+  async function exportAndShareBackup(progress: ProgressOptions): Promise<void> {
+    const backup = await exportBackup(services, progress);
+    setStep({ name: 'exported', backup, isShared: false });
+    shareExport();
+  }
+
+  async function pickAndOpenBackup(progress: ProgressOptions): Promise<void> {
     const zipPath = await documentPicker.pickZip();
-    if (zipPath === null) return null;
+    if (zipPath === null) return setStep(null);
     const backup = await openBackup(services, zipPath, scaleProgress(progress, 0, 0.9));
     try {
       const preview = await previewRestore(services, backup, scaleProgress(progress, 0.9, 1));
       assertNotAborted(progress.signal);
-      return { name: 'opened', backup, preview };
+      setStep({ name: 'opened', backup, preview });
     } catch (error) {
       await closeBackup(services);
       throw error;
@@ -96,20 +107,10 @@ export function createBackupFlow(
 
   return {
     store,
-    pickBackup: () => startOperation('open', openPickedBackup),
+    shareExport,
+    startExport: () => startOperation('export', exportAndShareBackup),
+    pickBackup: () => startOperation('open', pickAndOpenBackup),
     deleteStaleFiles: () => void mutex.runExclusive(() => deleteStaleBackupFiles(services)),
-
-    startExport() {
-      startOperation('export', async (progress) =>
-        showShareSheet(await exportBackup(services, progress), false),
-      );
-    },
-
-    shareExport() {
-      const { step } = store.getState();
-      if (step?.name !== 'exported' || mutex.isLocked()) return;
-      enqueueTask('export', () => showShareSheet(step.backup, step.isShared));
-    },
 
     confirmRestore(options) {
       const { step } = store.getState();
@@ -117,7 +118,7 @@ export function createBackupFlow(
       startOperation('restore', async (progress) => {
         const result = await restoreBackup(services, step.backup, options, progress);
         haptics.playEffect('success');
-        return { name: 'restored', result };
+        setStep({ name: 'restored', result });
       });
     },
 
@@ -125,7 +126,7 @@ export function createBackupFlow(
       const { step } = store.getState();
       abortController.abort();
       if (step?.name === 'opened') void mutex.runExclusive(() => closeBackup(services));
-      store.setState({ step: null });
+      setStep(null);
     },
   };
 }

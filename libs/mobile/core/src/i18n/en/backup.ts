@@ -61,7 +61,7 @@ export const backup = {
   },
   failed: {
     export: "The backup wasn't exported",
-    open: "This file can't be restored",
+    open: "This file didn't open",
     restore: "The backup wasn't restored",
     unchanged: 'Nothing in your archive has changed.',
     chooseFile: 'Choose a file',
@@ -93,6 +93,8 @@ export const backupErrors = {
   zipCorrupt:
     "It's incomplete, damaged, locked with a password or not a zip file. Download or copy the backup again.",
   zipUnsafePath: 'It holds a file that would land outside its own folder. Use the original backup.',
+  zipBackslashPath:
+    'It was zipped with backslashes in its file names. Zip the folder again with File Explorer or Finder.',
   backupNotRecognized:
     "It isn't a Snipstow backup. Look for a zip whose name starts with “Snipstow”.",
   backupAmbiguous:

@@ -53,6 +53,7 @@ it.each([
 
 describe.each([
   ['a truncated zip', 'zipCorrupt', () => zipBytes.slice(0, -100)],
+  ['a backslash separator', 'zipBackslashPath', () => setEntry(zipBytes, 'images\\a.jpg', 'x')],
   ['an empty file', 'zipCorrupt', () => new Uint8Array()],
   ['a zip without a manifest', 'backupNotRecognized', () => createZip({ 'notes.txt': 'milk' })],
   ["another app's manifest", 'backupNotRecognized', () => rewriteManifest(() => '{"name":"x"}')],

@@ -9,7 +9,7 @@ import {
 } from '../backupStorage';
 import { scaleProgress } from '../progress';
 import { parseManifest, type Manifest } from './parseManifest';
-import { assertSafeEntryPaths, findManifestEntry } from './zipEntries';
+import { assertValidEntryPaths, findManifestEntry } from './zipEntries';
 
 // Covers the rows, their indexes, and a second copy of both in the write-ahead log.
 const DATABASE_BYTES_PER_MANIFEST_BYTE = 4;
@@ -38,7 +38,7 @@ export async function openBackup(
   try {
     await fileStore.deletePath(outputDirectory);
     const entries = await zipArchiver.listEntries(zipPath);
-    assertSafeEntryPaths(entries);
+    assertValidEntryPaths(entries);
     const manifestEntry = findManifestEntry(entries);
     const extractedByteCount = sumByteCounts(entries.map((entry) => entry.byteCount));
     const databaseByteCount = manifestEntry.byteCount * DATABASE_BYTES_PER_MANIFEST_BYTE;

@@ -102,14 +102,16 @@ export async function planRestore(
     const itemIds = records.map(({ id }) => id);
     const localItems = await listItemsByIds(executor, itemIds);
     const localItemsById = new Map(localItems.map((item) => [item.id, item]));
-    const deletedIds = localItems.filter((item) => item.deletedAt !== null).map(({ id }) => id);
-    const copiesByDeletedId = await findRecoveredCopies(executor, deletedIds);
+    // An unknown id may be deleted too: a backup carries a recovered copy but not the tombstone.
+    const absentIds = itemIds.filter((id) => localItemsById.get(id)?.deletedAt !== null);
+    const copiesById = await findRecoveredCopies(executor, absentIds);
 
     for (const record of records) {
-      const merge = planMerge(record, localItemsById.get(record.id), backup, localImageSizes);
-      const copy = copiesByDeletedId.get(record.id);
-      const staysDeleted = copy !== undefined && merge.record.deletedAt !== null;
-      plan.push(staysDeleted ? planRecovery(record, copy, backup) : merge);
+      const localItem = localItemsById.get(record.id);
+      const copy = copiesById.get(record.id);
+      const merge = planMerge(record, localItem, backup, localImageSizes);
+      const isDeleted = localItem === undefined ? copy?.isStored : merge.record.deletedAt !== null;
+      plan.push(isDeleted && copy !== undefined ? planRecovery(record, copy, backup) : merge);
     }
   });
   return plan;

@@ -82,6 +82,17 @@ it('recovers an item again after its recovered copy is deleted', async () => {
   expect(await listChildNames(services, recoveredBox.id)).toEqual(['Socks']);
 });
 
+it('adds no duplicate to a new device that has the recovered copy but no tombstone', async () => {
+  const { services, zipBytes } = await exportThenDeleteBox();
+  await recoverItems(services, zipBytes);
+  const newDevice = await createTestServices();
+  await restoreZip(newDevice, await exportZip(services));
+
+  await restoreZip(newDevice, zipBytes);
+
+  expect(await listChildNames(newDevice, null)).toEqual(['Box']);
+});
+
 it('keeps a recovered item when the purge of its tombstone arrives', async () => {
   const { services, box, zipBytes } = await exportThenDeleteBox();
   await recoverItems(services, zipBytes);

@@ -7,10 +7,15 @@ const MAX_MANIFEST_BYTE_COUNT = 200_000_000;
 
 const UNSAFE_PATH_PATTERN = /^[/\\]|(^|[/\\])\.\.([/\\]|$)/;
 
-export function assertSafeEntryPaths(entries: readonly ZipEntry[]): void {
-  const unsafeEntry = entries.find((entry) => UNSAFE_PATH_PATTERN.test(entry.path));
-  if (unsafeEntry !== undefined) {
-    throw new ZipError('zipUnsafePath', `entry path ${unsafeEntry.path} is outside the zip's root`);
+export function assertValidEntryPaths(entries: readonly ZipEntry[]): void {
+  for (const { path } of entries) {
+    if (UNSAFE_PATH_PATTERN.test(path)) {
+      throw new ZipError('zipUnsafePath', `entry path ${path} is outside the zip's root`);
+    }
+    // The zip specification forbids this separator, and extractors disagree on its meaning.
+    if (path.includes('\\')) {
+      throw new BackupError('zipBackslashPath', `entry path ${path} contains a backslash`);
+    }
   }
 }
 
