@@ -9,5 +9,6 @@ export function findChromiumPath(): string | undefined {
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => join(directory, name)),
   );
-  return process.env.CHROMIUM_PATH ?? candidatePaths.find((path) => existsSync(path));
+  const configuredPath = process.env.CHROMIUM_PATH as string | undefined;
+  return configuredPath ?? candidatePaths.find((path) => existsSync(path));
 }

@@ -19,7 +19,7 @@ const SCREENSHOT_PROJECTS = [
 process.env.E2E_RUN_ID ??= String(process.pid);
 
 /** The URL of a running preview. Without it, the tests build and serve their own. */
-const previewUrl = process.env.PREVIEW_URL;
+const previewUrl = process.env.PREVIEW_URL as string | undefined;
 
 export default defineConfig({
   outputDir: `../../test-results/${process.env.E2E_RUN_ID}`,
