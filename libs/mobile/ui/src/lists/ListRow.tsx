@@ -13,7 +13,7 @@ import { Icon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { useTheme } from '../theme';
-import { useFontScale } from '../metrics';
+import { useFontScale, useIsLargeText } from '../metrics';
 
 /** The width that the title keeps, at a font scale of 1, before `value` and `detail` wrap below. */
 const MIN_TITLE_WIDTH = 96;
@@ -82,6 +82,7 @@ function ListRowContent({
   isMuted = isDisabled,
 }: ListRowProps): React.JSX.Element {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const flexBasis = MIN_TITLE_WIDTH * useFontScale();
 
   return (
@@ -101,7 +102,7 @@ function ListRowContent({
           <Text
             weight="semibold"
             color={isMuted ? 'secondaryText' : 'text'}
-            numberOfLines={2}
+            numberOfLines={isLargeText ? undefined : 2}
             style={styles.title}
           >
             {title}
