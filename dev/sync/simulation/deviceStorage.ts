@@ -3,15 +3,15 @@ import {
   createSettingsStore,
   resolveImagePath,
   type Clock,
+  type Database,
   type IdGenerator,
   type Services,
 } from '@snipstow/core';
-import { listItemsByIds, migrateDatabase } from '@snipstow/database';
+import { listItemsByIds } from '@snipstow/database';
 import { createImagePath, IMAGE_DIRECTORY, type Item, type ItemImages } from '@snipstow/domain';
 import type { FileServices, ItemServices } from '@snipstow/feature-items';
 import { createNanoEvents } from 'nanoevents';
 import { createFakeLogger, createMemoryKeyValueStore } from '../../fakeDevice';
-import { createMemoryDatabase } from '../../memoryDatabase';
 import { createMemoryFileStore, type MemoryFileStore } from '../../memoryFileStore';
 
 /** The storage of one phone, which survives a crash. */
@@ -21,13 +21,14 @@ export type DeviceStorage = ItemServices &
 
 export async function createDeviceStorage(
   clock: Clock,
+  database: Database,
   idGenerator: IdGenerator,
 ): Promise<DeviceStorage> {
   const keyValueStore = createMemoryKeyValueStore();
   const storage: DeviceStorage = {
     clock,
     idGenerator,
-    database: await createMemoryDatabase(),
+    database,
     entitlementStore: createEntitlementStore(keyValueStore),
     events: createNanoEvents(),
     fileStore: createMemoryFileStore({ clock }),
@@ -36,7 +37,6 @@ export async function createDeviceStorage(
   };
   storage.entitlementStore.setState({ premium: true });
   storage.settingsStore.setState({ isSyncEnabled: true });
-  await migrateDatabase(storage.database);
   await storage.fileStore.createDirectory(resolveImagePath(storage.fileStore, IMAGE_DIRECTORY));
   return storage;
 }

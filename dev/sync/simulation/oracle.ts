@@ -3,6 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { Violation } from './violation';
 
 const RETENTION_MS = 30 * millisecondsInDay;
+// Restoring an item can reactivate, detach and move it. Each edit may add 1 ms.
+const MAX_EDITS_PER_ACTION = 3;
 
 const CONTENT_FIELDS: (keyof Item)[] = [
   'parentId',
@@ -18,8 +20,11 @@ const CONTENT_FIELDS: (keyof Item)[] = [
 
 interface LoggedEdit {
   editId: string;
-  /** Computed here from the device's clock and the preceding edit, never read from `updatedAt`. */
-  logicalTime: number;
+  /** Bounds from the device's clock and the preceding edit. `updatedAt` is never read. */
+  minTime: Timestamp;
+  maxTime: Timestamp;
+  /** True once a user has edited the result of this edit. */
+  hasSuccessor: boolean;
   content: string;
   deletedAt: Timestamp | null;
 }
@@ -41,8 +46,10 @@ function serializeContent(item: Item): string {
   return JSON.stringify(item, CONTENT_FIELDS);
 }
 
-function compareEdits(first: LoggedEdit, second: LoggedEdit): number {
-  return first.logicalTime - second.logicalTime || (first.editId < second.editId ? -1 : 1);
+/** There are several only if concurrent edits happened within milliseconds of each other. */
+function listLatestEdits(edits: readonly LoggedEdit[]): LoggedEdit[] {
+  const latestTime = Math.max(...edits.map((edit) => edit.minTime));
+  return edits.filter((edit) => !edit.hasSuccessor && edit.maxTime >= latestTime);
 }
 
 function assertValidPurge(item: Item, { edits }: ItemLog, latestTime: Timestamp): void {
@@ -56,9 +63,10 @@ function assertValidPurge(item: Item, { edits }: ItemLog, latestTime: Timestamp)
 
 function assertLatestEdit(item: Item, { edits, lastSeenAt }: ItemLog): void {
   const content = serializeContent(item);
-  const expectedContent = [...edits].sort(compareEdits).at(-1)?.content;
-  if (content !== expectedContent) {
-    throw new Violation('lostEdit', `item ${item.id} is ${content}, expected ${expectedContent}`);
+  const expectedContents = listLatestEdits(edits).map((edit) => edit.content);
+  if (!expectedContents.includes(content)) {
+    const message = `item ${item.id} is ${content}, expected ${expectedContents.join(' or ')}`;
+    throw new Violation('lostEdit', message);
   }
   if (item.lastSeenAt !== lastSeenAt) {
     const message = `item ${item.id} has lastSeenAt ${item.lastSeenAt}, expected ${lastSeenAt}`;
@@ -77,8 +85,15 @@ export function createOracle(): Oracle {
     const content = serializeContent(item);
     if (previous?.editId === item.editId && serializeContent(previous) === content) return;
     const precedingEdit = log.edits.find((edit) => edit.editId === previous?.editId);
-    const logicalTime = Math.max(now, (precedingEdit?.logicalTime ?? 0) + 1);
-    log.edits.push({ editId: item.editId, logicalTime, content, deletedAt: item.deletedAt });
+    if (precedingEdit !== undefined) precedingEdit.hasSuccessor = true;
+    log.edits.push({
+      editId: item.editId,
+      minTime: Math.max(now, (precedingEdit?.minTime ?? 0) + 1),
+      maxTime: Math.max(now, precedingEdit?.maxTime ?? 0) + MAX_EDITS_PER_ACTION,
+      hasSuccessor: false,
+      content,
+      deletedAt: item.deletedAt,
+    });
   }
 
   return {

@@ -9,16 +9,21 @@ export interface Random {
   generateId: () => string;
 }
 
-/** Hashes a counter, so equal seeds give equal sequences on every machine. */
-export function createRandom(seed: number): Random {
-  let drawCount = 0;
+const MODULUS = 2 ** 31 - 1;
+const MULTIPLIER = 48_271;
 
-  function drawBytes(): Buffer {
-    return createHash('sha256').update(`${seed}:${drawCount++}`).digest();
+/** The MINSTD generator. Hashing `seed` makes the sequences of consecutive seeds unrelated. */
+export function createRandom(seed: number): Random {
+  let state =
+    1 + (createHash('sha256').update(String(seed)).digest().readUInt32BE() % (MODULUS - 1));
+
+  function advanceState(): number {
+    state = (state * MULTIPLIER) % MODULUS;
+    return state;
   }
 
   function getInteger(min: number, max: number): number {
-    return min + (drawBytes().readUIntBE(0, 6) % (max - min + 1));
+    return min + Math.floor((advanceState() / MODULUS) * (max - min + 1));
   }
 
   function pickValue<Value>(values: readonly Value[]): Value {
@@ -33,6 +38,6 @@ export function createRandom(seed: number): Random {
     getBoolean: (probability) => getInteger(0, 999) < probability * 1000,
     pickWeighted: (entries) =>
       pickValue(entries.flatMap((entry) => Array.from({ length: entry.weight }, () => entry))),
-    generateId: () => drawBytes().toString('hex', 0, 6),
+    generateId: () => advanceState().toString(16),
   };
 }

@@ -79,17 +79,7 @@ async function assertConverged({ storage }: Device, expectedItems: Item[]): Prom
   }
 }
 
-/** Returns the final archive, or rejects with a `Violation`. Equal arguments replay one history. */
-export async function runHistory(storeName: StoreName, seed: number): Promise<Item[]> {
-  const simulation: Simulation = {
-    random: createRandom(seed),
-    cloud: CLOUD_FACTORIES[storeName](),
-    oracle: createOracle(),
-    devices: [],
-    crashedProcesses: [],
-    backup: [],
-    latestTime: START_TIME,
-  };
+async function simulateHistory(simulation: Simulation): Promise<Item[]> {
   const { crashedProcesses, devices, oracle, random } = simulation;
 
   await setUpDevices(simulation);
@@ -109,4 +99,22 @@ export async function runHistory(storeName: StoreName, seed: number): Promise<It
   for (const device of devices) await assertConverged(device, items);
   oracle.assertExpectedItems(items, simulation.latestTime);
   return items;
+}
+
+/** Returns the final archive, or rejects with a `Violation`. Equal arguments replay one history. */
+export async function runHistory(storeName: StoreName, seed: number): Promise<Item[]> {
+  const simulation: Simulation = {
+    random: createRandom(seed),
+    cloud: CLOUD_FACTORIES[storeName](),
+    oracle: createOracle(),
+    devices: [],
+    crashedProcesses: [],
+    backup: [],
+    latestTime: START_TIME,
+  };
+  try {
+    return await simulateHistory(simulation);
+  } finally {
+    for (const device of simulation.devices) await device.database.release();
+  }
 }

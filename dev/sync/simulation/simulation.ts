@@ -3,6 +3,7 @@ import { DEFAULT_ACCOUNT_ID } from '../../fakeSyncStore';
 import type { AdapterConnection, TestCloud } from '../stores/testCloud';
 import { createFakeClock, type FakeClock } from '../../fakeDevice';
 import { launchAppProcess, type AppProcess } from './appProcess';
+import { acquireDatabase, type PooledDatabase } from './databasePool';
 import { createDeviceStorage, listAllItems, type DeviceStorage } from './deviceStorage';
 import { assertDeviceInvariants } from './invariants';
 import type { Oracle } from './oracle';
@@ -14,6 +15,7 @@ export const START_TIME = Date.UTC(2026, 5, 15);
 export interface Device {
   storage: DeviceStorage;
   clock: FakeClock;
+  database: PooledDatabase;
   process: AppProcess;
   accountId: string;
   isOffline: boolean;
@@ -35,9 +37,17 @@ export interface Simulation {
 
 export async function addDevice({ cloud, devices, random }: Simulation): Promise<Device> {
   const clock = createFakeClock(START_TIME);
-  const storage = await createDeviceStorage(clock, random);
+  const database = await acquireDatabase();
+  const storage = await createDeviceStorage(clock, database, random);
   const process = launchAppProcess(storage, cloud, random);
-  const device = { storage, clock, process, accountId: DEFAULT_ACCOUNT_ID, isOffline: false };
+  const device = {
+    storage,
+    clock,
+    database,
+    process,
+    accountId: DEFAULT_ACCOUNT_ID,
+    isOffline: false,
+  };
   devices.push(device);
   return device;
 }
