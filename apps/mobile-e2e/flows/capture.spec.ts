@@ -2,18 +2,18 @@ import { changeOptions, countTaps, expect, openScenario, relaunchApp, test } fro
 import {
   openCamera,
   pickFiles,
-  pressButton,
   selectBatchMode,
   takePhotos,
   UNREADABLE_FILE,
 } from '../support/captureSteps';
+import { openItems, pressButton } from '../support/navigation';
 
 // CanvasKit needs a few seconds for each photo on a busy machine.
 const QUEUE_TIMEOUT = { timeout: 120_000 };
 
 test('a photographed item is still in its container after a relaunch', async ({ page }) => {
   await openScenario(page, 'demo');
-  await pressButton(page, /^Laundry basket/);
+  await openItems(page, 'Laundry basket');
   await pressButton(page, 'Add inside');
 
   await takePhotos(page, 1);
@@ -29,7 +29,7 @@ test('a photographed item is still in its container after a relaunch', async ({ 
 test('13 things go into a new box in at most 17 taps', async ({ page }) => {
   test.slow();
   await openScenario(page, 'demo');
-  await pressButton(page, /^Box 1/);
+  await openItems(page, 'Box 1');
   await pressButton(page, 'Add inside');
   await selectBatchMode(page);
 

@@ -2,11 +2,11 @@ import { captureScreenshot, changeOptions, openScenario, test } from '../support
 import {
   openCamera,
   pickFiles,
-  pressButton,
   selectBatchMode,
   takePhotos,
   UNREADABLE_FILE,
 } from '../support/captureSteps';
+import { openItems, pressButton } from '../support/navigation';
 
 test('one item', async ({ page }) => {
   await openCamera(page, 'demo', { cutout: 'paused' });
@@ -101,7 +101,7 @@ test('batch on a full disk', async ({ page }) => {
 
 test('photo of a saved item', async ({ page }) => {
   await openScenario(page, 'demo', { cameraPhoto: 'noSubject' });
-  await pressButton(page, /^Suitcase/);
+  await openItems(page, 'Suitcase');
   await pressButton(page, 'Edit');
   await pressButton(page, 'Change photo');
   await page.getByRole('button', { name: 'Take a new photo' }).waitFor();

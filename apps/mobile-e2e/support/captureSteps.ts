@@ -1,4 +1,5 @@
 import type { FileChooser, Page } from '@playwright/test';
+import { pressButton } from './navigation';
 import { openScenario } from './preview';
 
 export const UNREADABLE_FILE = {
@@ -7,15 +8,11 @@ export const UNREADABLE_FILE = {
   buffer: Buffer.from('not a photo'),
 };
 
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function openCamera(
   ...[page, ...scenario]: Parameters<typeof openScenario>
 ): Promise<void> {
   await openScenario(page, ...scenario);
-  await pressButton(page, /^(Add item|Take a photo)$/);
+  await page.getByRole('button', { name: /^(Add item|Take a photo)$/ }).click();
 }
 
 export async function selectBatchMode(page: Page): Promise<void> {

@@ -9,7 +9,10 @@ import type {
 } from '@shopify/react-native-skia';
 import type { ImageSize } from '@snipstow/core';
 
-export type SkiaApi = typeof Skia;
+export type SkiaApi = Pick<
+  typeof Skia,
+  'Color' | 'ColorFilter' | 'Data' | 'Image' | 'ImageFilter' | 'Paint' | 'Surface'
+>;
 
 // Importing Skia's enums as values would load its native module, so their values are named here.
 const TILE_MODE_CLAMP = 0 as TileMode.Clamp;

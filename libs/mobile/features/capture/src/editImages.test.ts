@@ -3,7 +3,7 @@ import {
   createPhotoSource,
   getStoredImageSize,
   listUnreferencedFiles,
-} from '@snipstow/dev/imaging/captureTesting';
+} from '@snipstow/dev/capture/testing';
 import { insertItemWithImages } from '@snipstow/dev/testing';
 import { updateItem } from '@snipstow/feature-items';
 import { importReplacementPhoto, restyleThumbnail } from './editImages';

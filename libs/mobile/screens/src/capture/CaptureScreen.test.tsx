@@ -1,10 +1,10 @@
 import { listDrafts } from '@snipstow/database';
-import { pressControl, renderCamera } from '@snipstow/dev/imaging/captureScreenSteps';
+import { pressControl, renderCamera } from '@snipstow/dev/capture/screenSteps';
 import {
   createCaptureTestServices,
   insertFillerItems,
   listCapturedItems,
-} from '@snipstow/dev/imaging/captureTesting';
+} from '@snipstow/dev/capture/testing';
 import { createTestPhoto } from '@snipstow/dev/testing';
 import { completeAnimations } from '@snipstow/dev/testing/screens';
 import { act, fireEvent, screen } from '@testing-library/react-native';

@@ -1,13 +1,9 @@
-import {
-  pressControl,
-  renderCamera,
-  saveReviewedPhoto,
-} from '@snipstow/dev/imaging/captureScreenSteps';
+import { pressControl, renderCamera, saveReviewedPhoto } from '@snipstow/dev/capture/screenSteps';
 import {
   createCaptureTestServices,
   hasWhiteOutline,
   listCapturedItems,
-} from '@snipstow/dev/imaging/captureTesting';
+} from '@snipstow/dev/capture/testing';
 import { createTestPhoto, createTestServices, relaunchServices } from '@snipstow/dev/testing';
 import { renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';

@@ -1,5 +1,5 @@
-import { pressControl, renderBatchCamera } from '@snipstow/dev/imaging/captureScreenSteps';
-import { createCaptureTestServices, listCapturedItems } from '@snipstow/dev/imaging/captureTesting';
+import { pressControl, renderBatchCamera } from '@snipstow/dev/capture/screenSteps';
+import { createCaptureTestServices, listCapturedItems } from '@snipstow/dev/capture/testing';
 import { completeAnimations } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 

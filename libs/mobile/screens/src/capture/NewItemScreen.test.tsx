@@ -1,10 +1,10 @@
-import { pressControl, renderCamera } from '@snipstow/dev/imaging/captureScreenSteps';
+import { pressControl, renderCamera } from '@snipstow/dev/capture/screenSteps';
 import {
   createCaptureTestServices,
   insertFillerItems,
   listCapturedItems,
   listUnreferencedFiles,
-} from '@snipstow/dev/imaging/captureTesting';
+} from '@snipstow/dev/capture/testing';
 import { completeAnimations } from '@snipstow/dev/testing/screens';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 

@@ -1,9 +1,5 @@
-import {
-  pressControl,
-  renderCamera,
-  saveReviewedPhoto,
-} from '@snipstow/dev/imaging/captureScreenSteps';
-import { hasWhiteOutline, listCapturedItems } from '@snipstow/dev/imaging/captureTesting';
+import { pressControl, renderCamera, saveReviewedPhoto } from '@snipstow/dev/capture/screenSteps';
+import { hasWhiteOutline, listCapturedItems } from '@snipstow/dev/capture/testing';
 import { createTestPhoto, createTestServices, insertItem } from '@snipstow/dev/testing';
 import { renderApp } from '@snipstow/dev/testing/screens';
 import { screen, within } from '@testing-library/react-native';

@@ -6,7 +6,7 @@ import {
   insertFillerItems,
   listCapturedItems,
   listUnreferencedFiles,
-} from '@snipstow/dev/imaging/captureTesting';
+} from '@snipstow/dev/capture/testing';
 import { insertItem, relaunchServices } from '@snipstow/dev/testing';
 import { deleteItems, deleteUnreferencedFiles } from '@snipstow/feature-items';
 import { capturePhotos } from '../capturePhotos';

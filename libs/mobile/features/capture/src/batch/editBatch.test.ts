@@ -3,7 +3,7 @@ import {
   createPhotoSource,
   listCapturedItems,
   listUnreferencedFiles,
-} from '@snipstow/dev/imaging/captureTesting';
+} from '@snipstow/dev/capture/testing';
 import { capturePhotos } from '../capturePhotos';
 import { waitForQueue } from './batchQueue';
 import { removeEntry, saveBatchDetails, setEntryStyle } from './editBatch';

@@ -7,7 +7,7 @@ import {
   insertFillerItems,
   listCapturedItems,
   listUnreferencedFiles,
-} from '@snipstow/dev/imaging/captureTesting';
+} from '@snipstow/dev/capture/testing';
 import { createTestPhoto, grantPremium, relaunchServices } from '@snipstow/dev/testing';
 import { listImagePaths } from '@snipstow/domain';
 import { deleteUnreferencedFiles } from '@snipstow/feature-items';

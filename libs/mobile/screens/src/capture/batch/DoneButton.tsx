@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 96,
     minHeight: 52,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
   },
 });

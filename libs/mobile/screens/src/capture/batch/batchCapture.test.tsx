@@ -1,9 +1,9 @@
-import { pressControl, renderBatchCamera } from '@snipstow/dev/imaging/captureScreenSteps';
+import { pressControl, renderBatchCamera } from '@snipstow/dev/capture/screenSteps';
 import {
   createCaptureTestServices,
   insertFillerItems,
   listCapturedItems,
-} from '@snipstow/dev/imaging/captureTesting';
+} from '@snipstow/dev/capture/testing';
 import { listChildNames } from '@snipstow/dev/itemTesting';
 import { createTestPhoto, insertItem, relaunchServices } from '@snipstow/dev/testing';
 import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';

@@ -1,5 +1,5 @@
-import { pressControl } from '@snipstow/dev/imaging/captureScreenSteps';
-import { createCaptureTestServices, listCapturedItems } from '@snipstow/dev/imaging/captureTesting';
+import { pressControl } from '@snipstow/dev/capture/screenSteps';
+import { createCaptureTestServices, listCapturedItems } from '@snipstow/dev/capture/testing';
 import { applyRemoteEdit } from '@snipstow/dev/itemTesting';
 import { insertItemWithImages } from '@snipstow/dev/testing';
 import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';

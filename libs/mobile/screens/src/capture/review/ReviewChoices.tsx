@@ -17,6 +17,12 @@ interface ChoiceOption {
 
 const MAX_PREVIEWED_SUBJECT_COUNT = 4;
 
+const PICTURE_SIZES = {
+  regular: { tallScreen: 128, shortScreen: 72 },
+  narrow: { tallScreen: 80, shortScreen: 56 },
+  stacked: { tallScreen: 72, shortScreen: 56 },
+};
+
 function listOptions(t: TFunction, review: DraftReview | undefined): ChoiceOption[] {
   const cutoutThumbPath = review?.cutout.thumbPath;
   const options: ChoiceOption[] = [
@@ -59,8 +65,9 @@ export function ReviewChoices({
   const isLargeText = useIsLargeText();
   const isShortScreen = useIsShortScreen();
   const options = listOptions(t, review);
-  const regularSize = options.length > 2 ? 88 : 128;
-  const size = isLargeText || isShortScreen ? 72 : regularSize;
+  const sideBySideLayout = options.length > 2 ? 'narrow' : 'regular';
+  const layout = isLargeText ? 'stacked' : sideBySideLayout;
+  const size = PICTURE_SIZES[layout][isShortScreen ? 'shortScreen' : 'tallScreen'];
 
   return (
     <View role="radiogroup" style={isLargeText ? styles.column : styles.row}>
@@ -71,7 +78,7 @@ export function ReviewChoices({
           label={label}
           isSelected={choice === selectedChoice}
           isDisabled={thumbPaths.length === 0}
-          style={isLargeText ? styles.wideCard : styles.tallCard}
+          style={styles[layout]}
           onPress={() => onSelect(choice)}
         >
           <ChoicePicture thumbPaths={review && thumbPaths} size={size} />
@@ -79,7 +86,7 @@ export function ReviewChoices({
             variant="label"
             weight="semibold"
             isCentered={!isLargeText}
-            style={isLargeText ? styles.wideLabel : styles.tallLabel}
+            style={isLargeText ? styles.stackedLabel : styles.label}
           >
             {label}
           </Text>
@@ -92,8 +99,9 @@ export function ReviewChoices({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   column: { gap: spacing.sm },
-  tallCard: { flex: 1 },
-  wideCard: { flexDirection: 'row', gap: spacing.sm },
-  tallLabel: { marginVertical: spacing.sm },
-  wideLabel: { flex: 1, marginRight: spacing.xl },
+  regular: { flex: 1 },
+  narrow: { flex: 1, paddingTop: spacing.xl },
+  stacked: { flexDirection: 'row', gap: spacing.sm },
+  label: { marginVertical: spacing.sm },
+  stackedLabel: { flex: 1, marginRight: spacing.xl },
 });

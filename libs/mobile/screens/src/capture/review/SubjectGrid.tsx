@@ -1,10 +1,12 @@
 import type { DraftSubject } from '@snipstow/feature-capture';
-import { spacing } from '@snipstow/ui';
+import { spacing, useIsShortScreen } from '@snipstow/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemImage } from '../../components/ItemImage';
 import { ChoiceCard } from './ChoiceCard';
+
+const SHORT_SCREEN_CARD_SIZE = 112;
 
 export interface SubjectGridProps {
   subjects: readonly DraftSubject[];
@@ -20,7 +22,8 @@ export function SubjectGrid({
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const columnCount = subjects.length > 4 ? 3 : 2;
-  const cardSize = Math.floor((width + spacing.md) / columnCount) - spacing.md;
+  const columnWidth = Math.floor((width + spacing.md) / columnCount) - spacing.md;
+  const cardSize = useIsShortScreen() ? Math.min(columnWidth, SHORT_SCREEN_CARD_SIZE) : columnWidth;
 
   function toggleSubject(toggledSubject: DraftSubject): void {
     onChange(
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
+    justifyContent: 'center',
     gap: spacing.md,
   },
 });

@@ -9,8 +9,8 @@ import {
 import { createItemInTransaction } from '@snipstow/feature-items';
 import { writeTemporaryFile } from '../temporaryFile';
 import { createTestServices, type TestServices } from '../testing';
-import { readImageFile, readPixels } from './canvasImages';
-import { createTestPhoto, type TestPhotoOptions } from './testPhoto';
+import { readImageFile, readPixels } from '../imaging/canvasImages';
+import { createTestPhoto, type TestPhotoOptions } from '../imaging/testPhoto';
 
 export type CaptureTestServices = TestServices & CaptureServices;
 
