@@ -8,9 +8,15 @@ import {
 } from '../items/attentionScore';
 import { selectItems } from '../items/itemRows';
 import type { Page } from '../page';
-import { selectNumber } from '../sql';
+import { JSON_LIST, selectNumber } from '../sql';
 
 export type ExpiryCounts = Partial<Record<ExpiryState, number>>;
+
+export interface NextUndatedChild {
+  item: Item;
+  /** Includes `item`. */
+  remainingCount: number;
+}
 
 const IS_DATED = 'items.is_active = 1 AND items.expiry_date IS NOT NULL';
 
@@ -52,4 +58,23 @@ export function listDatedItems(
      ) CROSS JOIN items USING (row_id) ORDER BY state, expiry_date, row_id`,
     [...getCriteriaParameters(criteria), page.limit, page.offset],
   );
+}
+
+/** Finds the oldest child that has no expiry date and holds nothing. */
+export async function findNextUndatedChild(
+  executor: SqlExecutor,
+  parentId: string | null,
+  excludedIds: readonly string[],
+): Promise<NextUndatedChild | null> {
+  const clauses = `FROM items WHERE effective_parent_id IS ? AND is_active = 1
+    AND expiry_date IS NULL AND child_count = 0 AND id NOT IN ${JSON_LIST}`;
+  const parameters = [parentId, JSON.stringify(excludedIds)];
+  const [item] = await selectItems(
+    executor,
+    `${clauses} ORDER BY created_at, row_id LIMIT 1`,
+    parameters,
+  );
+  if (item === undefined) return null;
+  const remainingCount = await selectNumber(executor, `SELECT count(*) ${clauses}`, parameters);
+  return { item, remainingCount };
 }

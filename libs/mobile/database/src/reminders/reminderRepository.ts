@@ -56,7 +56,7 @@ export function listUpcomingReminders(
   range: { nextFireDate: CalendarDate; dateCount: number; overdueIds: readonly string[] },
 ): Promise<UpcomingReminder[]> {
   return executor.execute(
-    `WITH upcoming AS (
+    `WITH upcoming AS MATERIALIZED (
        SELECT row_id, max(?, date(expiry_date, -reminder_lead_days || ' days')) AS fire_date
        FROM items WHERE is_active = 1 AND expiry_date IS NOT NULL AND NOT EXISTS (
          SELECT 1 FROM reminders WHERE ${REMINDER_MATCHES_ITEM}

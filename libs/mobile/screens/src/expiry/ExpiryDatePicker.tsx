@@ -1,6 +1,6 @@
 import { useServices, useToday } from '@snipstow/core';
 import type { CalendarDate } from '@snipstow/domain';
-import { Button, Chip, ChipGroup, SheetContent, useTheme } from '@snipstow/ui';
+import { Button, Chip, ChipGroup, useTheme } from '@snipstow/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../format/dates';
@@ -9,13 +9,14 @@ import { MonthYearPicker } from './MonthYearPicker';
 const MODES = ['month', 'day'] as const;
 
 export interface ExpiryDatePickerProps {
-  expiryDate: CalendarDate | null;
-  onSelect: (expiryDate: CalendarDate | null) => void;
+  /** Where the platform's picker opens. Null is today. */
+  initialDate: CalendarDate | null;
+  onSelect: (expiryDate: CalendarDate) => void;
 }
 
-/** The content of the expiry date sheet. */
+/** Picks a month and year, or a day on the platform's picker. It goes in a `SheetContent`. */
 export function ExpiryDatePicker({
-  expiryDate,
+  initialDate,
   onSelect,
 }: ExpiryDatePickerProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -23,14 +24,12 @@ export function ExpiryDatePicker({
   const { expiryDateInput } = useServices();
   const today = useToday();
   const [mode, setMode] = useState<(typeof MODES)[number]>('month');
-  // Read once, so that the sheet keeps its height while it closes.
-  const [hasDate] = useState(expiryDate !== null);
   // The inline calendar also reports each turn of its month wheel, so its date needs confirming.
-  const [calendarDate, setCalendarDate] = useState(expiryDate ?? today);
+  const [calendarDate, setCalendarDate] = useState(initialDate ?? today);
   const isCalendarInline = mode === 'day' && expiryDateInput.presentation === 'inline';
 
   return (
-    <SheetContent title={t('reminders.picker.title')}>
+    <>
       <ChipGroup>
         {MODES.map((option) => (
           <Chip
@@ -60,13 +59,6 @@ export function ExpiryDatePicker({
       ) : (
         <MonthYearPicker onSelect={onSelect} />
       )}
-      {hasDate && (
-        <Button
-          label={t('reminders.picker.clear')}
-          variant="secondary"
-          onPress={() => onSelect(null)}
-        />
-      )}
-    </SheetContent>
+    </>
   );
 }

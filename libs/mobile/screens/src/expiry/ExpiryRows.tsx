@@ -1,6 +1,6 @@
 import { useServices } from '@snipstow/core';
 import type { CalendarDate, ExpiryFields, Item } from '@snipstow/domain';
-import { ListRow, Sheet } from '@snipstow/ui';
+import { Button, ListRow, Sheet, SheetContent } from '@snipstow/ui';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,8 +50,32 @@ export function ExpiryRows({
         />
       )}
       <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
-        <ExpiryDatePicker expiryDate={expiryDate} onSelect={selectDate} />
+        <ExpirySheetContent expiryDate={expiryDate} onSelect={selectDate} />
       </Sheet>
     </>
+  );
+}
+
+interface ExpirySheetContentProps {
+  expiryDate: CalendarDate | null;
+  onSelect: (expiryDate: CalendarDate | null) => void;
+}
+
+function ExpirySheetContent({ expiryDate, onSelect }: ExpirySheetContentProps): React.JSX.Element {
+  const { t } = useTranslation();
+  // Read once, so that the sheet keeps its height while it closes.
+  const [initialDate] = useState(expiryDate);
+
+  return (
+    <SheetContent title={t('reminders.picker.title')}>
+      <ExpiryDatePicker initialDate={initialDate} onSelect={onSelect} />
+      {initialDate !== null && (
+        <Button
+          label={t('reminders.picker.clear')}
+          variant="secondary"
+          onPress={() => onSelect(null)}
+        />
+      )}
+    </SheetContent>
   );
 }

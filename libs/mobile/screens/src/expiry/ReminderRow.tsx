@@ -36,7 +36,8 @@ export function ReminderRow({
     }
     const fireAt = getReminderTime(expiryDate, leadDays, clock.getTime());
     return t('reminders.form.reminderTime', {
-      date: formatShortDate(toCalendarDate(fireAt), today),
+      // The row above already shows the year of a future expiry date.
+      date: formatShortDate(toCalendarDate(fireAt), expiryDate > today ? expiryDate : today),
       time: formatTime(fireAt),
     });
   }
@@ -58,6 +59,5 @@ export function ReminderRow({
 }
 
 const styles = StyleSheet.create({
-  // Aligned with the title and the end of the row above.
-  choices: { paddingLeft: 60, paddingRight: 14, paddingBottom: spacing.md },
+  choices: { paddingHorizontal: 14, paddingBottom: spacing.md },
 });
