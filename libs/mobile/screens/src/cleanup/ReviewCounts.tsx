@@ -26,7 +26,7 @@ export function ReviewCounts({ reviews }: ReviewCountsProps): React.JSX.Element 
             style={[styles.tile, { flexBasis }]}
           >
             <Text variant="title">{count}</Text>
-            <Text variant="caption" color="secondaryText">
+            <Text variant="small" weight="regular" color="secondaryText">
               {label}
             </Text>
           </Card>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useSetting } from '@snipstow/core';
 import {
   useRoundOutcomeQuery,
@@ -25,7 +26,7 @@ export interface RoundSummaryProps {
 }
 
 export function RoundSummary({ round }: RoundSummaryProps): React.JSX.Element {
-  const outcomeQuery = useRoundOutcomeQuery(round);
+  const outcomeQuery = useRoundOutcomeQuery(round, useIsFocused());
 
   return (
     <QueryBoundary query={outcomeQuery} skeleton={null}>

@@ -2,6 +2,9 @@ import type { CleanupRound, Decision } from '@snipstow/feature-cleanup';
 import { durationsMs } from '@snipstow/ui';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+// Outlasts the exit animation and a double tap, whose second tap must not reach the next card.
+const EXIT_DURATION_MS = durationsMs.long + durationsMs.short;
+
 interface Exit {
   itemId: string;
   decision: Decision;
@@ -23,7 +26,7 @@ export function useCardExit(round: CleanupRound): CardExit {
 
   useEffect(() => {
     if (exit === null) return;
-    const timer = setTimeout(() => saveDecision(exit), durationsMs.long);
+    const timer = setTimeout(() => saveDecision(exit), EXIT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [exit]);
 

@@ -1,6 +1,6 @@
 import { useAttentionCriteria, useServices } from '@snipstow/core';
 import { countItemsNeedingAttention } from '@snipstow/database';
-import { ARCHIVE_QUERY_KEY, useArchiveQuery } from '@snipstow/feature-items';
+import { ARCHIVE_QUERY_KEY } from '@snipstow/feature-items';
 import {
   useMutation,
   useQuery,
@@ -29,19 +29,21 @@ export function useAttentionCountQuery(isVisible: boolean): UseQueryResult<numbe
   });
 }
 
-export function useRoundOutcomeQuery({
-  reviews,
-  reviewedIds,
-}: CleanupRound): UseQueryResult<RoundOutcome> {
+export function useRoundOutcomeQuery(
+  { reviews, reviewedIds }: CleanupRound,
+  isVisible: boolean,
+): UseQueryResult<RoundOutcome> {
+  const { database } = useServices();
   const criteria = useAttentionCriteria();
   const discardedIds = listDiscardedIds(reviews);
-  return useArchiveQuery(
-    ['roundOutcome', criteria, discardedIds, reviewedIds],
-    async (database) => ({
+  return useQuery({
+    queryKey: [...ARCHIVE_QUERY_KEY, 'roundOutcome', criteria, discardedIds, reviewedIds],
+    queryFn: async () => ({
       discardedCount: (await selectStillDiscardedIds(database, discardedIds)).length,
       nextRoundCardCount: (await listNextRoundCards(database, criteria, reviewedIds)).length,
     }),
-  );
+    enabled: isVisible,
+  });
 }
 
 export function useDeleteDiscardsMutation(): UseMutationResult<number, Error, readonly Review[]> {

@@ -64,12 +64,16 @@ export function useCleanupRound(isVisible: boolean): CleanupRound {
   const services = useServices();
   const [visit, setVisit] = useState(NEW_VISIT);
   const { earlierIds, roundIds, reviews } = visit;
-  if (!isVisible && reviews.length === 0 && visit !== NEW_VISIT) setVisit(NEW_VISIT);
-
   const { data, error, isPlaceholderData, refetch } = useRoundCardsQuery(visit, isVisible);
   const reviewedIds = [...earlierIds, ...reviews.map((review) => review.item.id)];
   const cards = data?.filter((card) => !reviewedIds.includes(card.id));
-  const isLoadingRound = isPlaceholderData && roundIds === null && cards?.length === 0;
+  const isLoadingRound = isPlaceholderData && roundIds === null;
+
+  if (reviews.length === 0 && visit !== NEW_VISIT) {
+    if (!isVisible) setVisit(NEW_VISIT);
+    // Every review was undone, and changes elsewhere have removed all of the round's cards.
+    else if (roundIds !== null && cards?.length === 0) setVisit({ ...NEW_VISIT, earlierIds });
+  }
 
   const reviewMutation = useMutation({
     mutationFn: (request: { itemId: string; decision: Decision; cardIds: string[] }) =>
@@ -86,13 +90,9 @@ export function useCleanupRound(isVisible: boolean): CleanupRound {
     onSettled: async (_result, undoError, review) => {
       // A move that can never be undone must not block the reviews before it.
       if (undoError !== null && !hasErrorCode(undoError, 'batchUnavailable')) return;
+      // The card must be loaded before it returns to the top of the stack.
       await refetch();
-      const remainingReviews = reviews.filter((candidate) => candidate !== review);
-      setVisit({
-        earlierIds,
-        roundIds: remainingReviews.length === 0 ? null : roundIds,
-        reviews: remainingReviews,
-      });
+      setVisit({ ...visit, reviews: reviews.filter((candidate) => candidate !== review) });
     },
   });
 
