@@ -16,7 +16,10 @@ beforeAll(async () => {
   Object.assign(Skia, JsiSkApi(canvasKit));
   File.mockImplementation((uri) => ({
     bytes: async () => createTestPhoto(canvasKit),
-    write: (bytes) => writeFile(uri, bytes),
+    write(bytes) {
+      writeFile(uri, bytes);
+      this.size = bytes.length;
+    },
   }));
 });
 

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { fetch } from 'expo/fetch';
 import { toFileUri } from '../../fileUri';
-import { runFileWrite } from '../../runFileWrite';
+import { writeBytes } from '../../writeBytes';
 import { encodeText, type HttpTransport } from './http';
 
 export function createExpoTransport(): HttpTransport {
@@ -23,6 +23,6 @@ export function createExpoTransport(): HttpTransport {
       };
     },
 
-    writeFile: (path, bytes) => runFileWrite(() => new File(toFileUri(path)).write(bytes)),
+    writeFile: writeBytes,
   };
 }
