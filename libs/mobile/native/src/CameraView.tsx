@@ -1,13 +1,28 @@
 import type { CameraViewProps } from '@snipstow/core';
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AppState, StyleSheet } from 'react-native';
 import {
   Camera,
-  getDefaultCameraDevice,
   usePhotoOutput,
+  VisionCamera,
   type CameraDevice,
 } from 'react-native-vision-camera';
 import { runFileWrite } from './runFileWrite';
+
+async function findBackDevice(): Promise<CameraDevice | undefined> {
+  return (await VisionCamera.createDeviceFactory()).getDefaultCamera('back');
+}
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
 
 export function CameraView({
   ref,
@@ -17,6 +32,8 @@ export function CameraView({
   onError,
 }: CameraViewProps): React.JSX.Element | null {
   const [device, setDevice] = useState<CameraDevice>();
+  const [pendingShotCount, setPendingShotCount] = useState(0);
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   // The default container is HEIC on iOS.
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
 
@@ -28,7 +45,7 @@ export function CameraView({
 
   // `useCameraDevice` returns undefined both while it loads and when there is no camera.
   useEffect(() => {
-    getDefaultCameraDevice('back').then(
+    findBackDevice().then(
       (backDevice) => handleDevice(backDevice),
       (error: unknown) => handleDeviceError(error),
     );
@@ -38,17 +55,24 @@ export function CameraView({
     async takePhoto(flashMode) {
       // The library throws for a flash mode that the device lacks.
       const settings = { flashMode: device?.hasFlash ? flashMode : 'off' } as const;
-      const { filePath } = await runFileWrite(() => photoOutput.capturePhotoToFile(settings, {}));
-      return filePath;
+      setPendingShotCount((count) => count + 1);
+      try {
+        return (await runFileWrite(() => photoOutput.capturePhotoToFile(settings, {}))).filePath;
+      } finally {
+        setPendingShotCount((count) => count - 1);
+      }
     },
   }));
+
+  // On Android the library keeps the camera open in the background. Stopping it cancels a shot.
+  const isSuspended = appState === 'background' && pendingShotCount === 0;
 
   if (device === undefined) return null;
   return (
     <Camera
       style={StyleSheet.absoluteFill}
       device={device}
-      isActive={isActive}
+      isActive={isActive && !isSuspended}
       outputs={[photoOutput]}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture

@@ -1,25 +1,28 @@
 import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
-import {
-  Camera,
-  getDefaultCameraDevice,
-  usePhotoOutput,
-  VisionCamera,
-} from 'react-native-vision-camera';
+import { AppState } from 'react-native';
+import { Camera, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
 import { createCamera } from './camera';
 
 jest.mock('react-native-fs', () => ({}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
-  getDefaultCameraDevice: jest.fn(),
   usePhotoOutput: jest.fn(),
-  VisionCamera: { cameraPermissionStatus: 'not-determined', requestCameraPermission: jest.fn() },
+  VisionCamera: {
+    cameraPermissionStatus: 'not-determined',
+    createDeviceFactory: jest.fn(),
+    requestCameraPermission: jest.fn(),
+  },
 }));
 
 async function renderCameraView(device) {
   const capturePhotoToFile = jest.fn().mockResolvedValue({ filePath: '/tmp/photo.jpg' });
   usePhotoOutput.mockReturnValue({ capturePhotoToFile });
-  getDefaultCameraDevice.mockResolvedValue(device);
+  VisionCamera.createDeviceFactory.mockImplementation(async () => {
+    const backDevice = await device;
+    return { getDefaultCamera: () => backDevice };
+  });
+  AppState.currentState = 'active';
   const props = {
     ref: createRef(),
     onReady: jest.fn(),
@@ -30,6 +33,16 @@ async function renderCameraView(device) {
   render(<View {...props} isActive />);
   await act(async () => {});
   return { ...props, capturePhotoToFile };
+}
+
+function setAppState(state) {
+  const [, listener] = AppState.addEventListener.mock.lastCall;
+  AppState.currentState = state;
+  act(() => listener(state));
+}
+
+function isSessionActive() {
+  return Camera.mock.lastCall[0].isActive;
 }
 
 it.each([
@@ -75,7 +88,7 @@ it('reports the flash capability when the session starts', async () => {
 it('returns the path of the captured photo', async () => {
   const { ref } = await renderCameraView({ hasFlash: true });
 
-  expect(await ref.current.takePhoto('off')).toBe('/tmp/photo.jpg');
+  expect(await act(() => ref.current.takePhoto('off'))).toBe('/tmp/photo.jpg');
 });
 
 it.each([
@@ -86,8 +99,44 @@ it.each([
   async ({ hasFlash, expectedMode }) => {
     const { ref, capturePhotoToFile } = await renderCameraView({ hasFlash });
 
-    await ref.current.takePhoto('on');
+    await act(() => ref.current.takePhoto('on'));
 
     expect(capturePhotoToFile).toHaveBeenCalledWith({ flashMode: expectedMode }, {});
   },
 );
+
+it('stops the session in the background', async () => {
+  await renderCameraView({ hasFlash: true });
+
+  setAppState('background');
+
+  expect(isSessionActive()).toBe(false);
+});
+
+it('restarts the session in the foreground', async () => {
+  await renderCameraView({ hasFlash: true });
+  setAppState('background');
+
+  setAppState('active');
+
+  expect(isSessionActive()).toBe(true);
+});
+
+it('keeps the session running in the background while a shot is pending', async () => {
+  const { ref, capturePhotoToFile } = await renderCameraView({ hasFlash: true });
+  capturePhotoToFile.mockReturnValue(new Promise(() => {}));
+  act(() => void ref.current.takePhoto('off'));
+
+  setAppState('background');
+
+  expect(isSessionActive()).toBe(true);
+});
+
+it('stops the session in the background after a completed shot', async () => {
+  const { ref } = await renderCameraView({ hasFlash: true });
+  await act(() => ref.current.takePhoto('off'));
+
+  setAppState('background');
+
+  expect(isSessionActive()).toBe(false);
+});
