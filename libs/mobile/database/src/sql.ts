@@ -3,6 +3,11 @@ import type { SqlExecutor, SqlValue } from '@snipstow/core';
 /** Follows `IN` and takes a JSON array, so a list of any length is a single parameter. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+/** Converts a column that holds 0 or 1 to a boolean inside `json_object`. */
+export function toJsonBoolean(column: string): string {
+  return `json(iif(${column}, 'true', 'false'))`;
+}
+
 /** Returns the only column of each row. */
 export async function selectValues<Value extends SqlValue>(
   executor: SqlExecutor,
@@ -10,7 +15,27 @@ export async function selectValues<Value extends SqlValue>(
   parameters?: readonly SqlValue[],
 ): Promise<Value[]> {
   const rows = await executor.execute<Record<string, Value>>(sql, parameters);
-  return rows.flatMap((row) => Object.values(row));
+  return rows.map((row) => Object.values(row)[0] as Value);
+}
+
+/** Parses the only column of each row. Reading a row costs time per column, so wide rows use JSON. */
+export async function selectJsonRows<Row>(
+  executor: SqlExecutor,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<Row[]> {
+  const values = await selectValues<string>(executor, sql, parameters);
+  return values.map((json) => JSON.parse(json) as Row);
+}
+
+/** Parses the result of `json_group_array`, which saves the cost per row of a long list. */
+export async function selectJsonArray<Element>(
+  executor: SqlExecutor,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<Element[]> {
+  const [elements = []] = await selectJsonRows<Element[]>(executor, sql, parameters);
+  return elements;
 }
 
 /** Returns the result of an aggregate, or 0 if it is NULL. */

@@ -1,16 +1,15 @@
-import type { SqlExecutor, SqlValue } from '@snipstow/core';
+import type { SqlExecutor } from '@snipstow/core';
 import type { AttentionCriteria, Item } from '@snipstow/domain';
 import {
   ATTENTION_SCORE,
-  CRITERIA_TABLE,
-  getCriteriaParameters,
   IS_EXPIRED,
   IS_EXPIRING_SOON,
   NEEDS_ATTENTION,
   UNSEEN_DAY_COUNT,
 } from '../items/attentionScore';
-import { ITEM_COLUMNS, parseItemRow, type ItemRow } from '../items/itemRows';
-import { JSON_LIST, selectNumber } from '../sql';
+import { bindCriteria } from '../items/bindCriteria';
+import { ITEM_FIELDS } from '../items/itemRows';
+import { JSON_LIST, selectJsonRows, selectNumber } from '../sql';
 
 export interface ScoredItem extends Item {
   attentionScore: number;
@@ -23,30 +22,16 @@ const IS_CANDIDATE = `items.is_active = 1 AND (
   OR ${IS_EXPIRED} OR ${IS_EXPIRING_SOON} OR ${NEEDS_ATTENTION}
 )`;
 
+const SELECT_SCORED_ITEMS = `SELECT json_object(${ITEM_FIELDS}, 'attentionScore', ${ATTENTION_SCORE})`;
+
 export function countItemsNeedingAttention(
   executor: SqlExecutor,
   criteria: AttentionCriteria,
 ): Promise<number> {
   return selectNumber(
-    executor,
-    `SELECT count(*) FROM ${CRITERIA_TABLE} CROSS JOIN items
-     WHERE items.is_active = 1 AND ${NEEDS_ATTENTION}`,
-    getCriteriaParameters(criteria),
+    bindCriteria(executor, criteria),
+    `SELECT count(*) FROM items WHERE items.is_active = 1 AND ${NEEDS_ATTENTION}`,
   );
-}
-
-/** `clauses` is the statement after the criteria table. */
-async function selectScoredItems(
-  executor: SqlExecutor,
-  criteria: AttentionCriteria,
-  clauses: string,
-  parameters: readonly SqlValue[],
-): Promise<ScoredItem[]> {
-  const rows = await executor.execute<ItemRow & { attentionScore: number }>(
-    `SELECT ${ITEM_COLUMNS}, ${ATTENTION_SCORE} AS attentionScore FROM ${CRITERIA_TABLE} ${clauses}`,
-    [...getCriteriaParameters(criteria), ...parameters],
-  );
-  return rows.map((row) => ({ ...parseItemRow(row), attentionScore: row.attentionScore }));
 }
 
 /** Items that hierarchy repair moved come first, then the highest score, then the longest unseen. */
@@ -55,12 +40,14 @@ export function listTopCleanupCandidates(
   criteria: AttentionCriteria,
   { excludedIds, limit }: { excludedIds: readonly string[]; limit: number },
 ): Promise<ScoredItem[]> {
-  return selectScoredItems(
-    executor,
-    criteria,
-    `CROSS JOIN items WHERE ${IS_CANDIDATE} AND items.id NOT IN ${JSON_LIST}
-     ORDER BY items.repair_reason IS NULL, attentionScore DESC, items.last_seen_at, items.row_id
-     LIMIT ?`,
+  // The subquery sorts row ids, so only the returned items are built.
+  return selectJsonRows(
+    bindCriteria(executor, criteria),
+    `${SELECT_SCORED_ITEMS} FROM (
+       SELECT row_id FROM items
+       WHERE ${IS_CANDIDATE} AND row_id NOT IN (SELECT row_id FROM items WHERE id IN ${JSON_LIST})
+       ORDER BY repair_reason IS NULL, ${ATTENTION_SCORE} DESC, last_seen_at, row_id LIMIT ?
+     ) CROSS JOIN items USING (row_id)`,
     [JSON.stringify(excludedIds), limit],
   );
 }
@@ -71,10 +58,9 @@ export function listCleanupCandidatesByIds(
   criteria: AttentionCriteria,
   itemIds: readonly string[],
 ): Promise<ScoredItem[]> {
-  return selectScoredItems(
-    executor,
-    criteria,
-    `CROSS JOIN json_each(?) AS entry CROSS JOIN items ON items.id = entry.value
+  return selectJsonRows(
+    bindCriteria(executor, criteria),
+    `${SELECT_SCORED_ITEMS} FROM json_each(?) AS entry CROSS JOIN items ON items.id = entry.value
      WHERE ${IS_CANDIDATE} ORDER BY entry.key`,
     [JSON.stringify(itemIds)],
   );

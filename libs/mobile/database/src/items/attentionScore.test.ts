@@ -4,13 +4,14 @@ import { createTestServices, type TestServices } from '@snipstow/dev/testing';
 import { setTimeZone } from '@snipstow/dev/testing/timeZone';
 import { addCalendarDays, getExpiryState } from '@snipstow/domain';
 import { selectNumber } from '../sql';
-import { ATTENTION_SCORE, CRITERIA_TABLE, getCriteriaParameters } from './attentionScore';
+import { ATTENTION_SCORE } from './attentionScore';
+import { bindCriteria } from './bindCriteria';
 
 function getScore(services: TestServices, itemId: string) {
   return selectNumber(
-    services.database,
-    `SELECT ${ATTENTION_SCORE} FROM ${CRITERIA_TABLE} CROSS JOIN items WHERE id = ?`,
-    [...getCriteriaParameters(getCriteria(services)), itemId],
+    bindCriteria(services.database, getCriteria(services)),
+    `SELECT ${ATTENTION_SCORE} FROM items WHERE id = ?`,
+    [itemId],
   );
 }
 

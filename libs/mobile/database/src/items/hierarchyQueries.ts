@@ -1,25 +1,28 @@
 import type { SqlExecutor } from '@snipstow/core';
-import type { HierarchyNode, Item, PathSegment, Placement } from '@snipstow/domain';
-import { JSON_LIST, selectNumber } from '../sql';
+import type { HierarchyNode, Item, Placement } from '@snipstow/domain';
+import { JSON_LIST, selectJsonRows, selectNumber, toJsonBoolean } from '../sql';
 import { selectItems } from './itemRows';
+import { attachPaths } from './itemPaths';
 
 export type PlacedNode = HierarchyNode & Placement;
 
-type NodeRow = Omit<PlacedNode, 'isActive' | 'isContainer'> & {
-  isActive: number;
-  isContainer: number;
-};
+/** The given items that share a parent. `itemCount` includes their descendants. */
+interface SiblingGroup {
+  effectiveParentId: string | null;
+  itemCount: number;
+}
 
-// An active container holds active items, and a discarded one holds those discarded with it.
-// UNION terminates on a cycle, which sync can leave in parent_id.
-const WITH_SUBTREES = `
-  WITH RECURSIVE subtrees (id, status) AS (
-    SELECT id, status FROM items WHERE id IN ${JSON_LIST} AND deleted_at IS NULL
+/** An active container holds active items, and a discarded one holds those discarded with it. */
+function buildSubtreesTable(rootCondition: string): string {
+  // UNION terminates on a cycle, which sync can leave in parent_id.
+  return `WITH RECURSIVE subtrees (id, status) AS (
+    SELECT id, status FROM items WHERE id IN ${JSON_LIST} AND deleted_at IS NULL AND ${rootCondition}
     UNION
     SELECT child.id, child.status FROM subtrees
     JOIN items AS child ON child.parent_id = subtrees.id AND child.status = subtrees.status
     WHERE child.deleted_at IS NULL AND child.repair_reason IS NULL
   )`;
+}
 
 /** Returns the given items and everything inside them. */
 export function listSubtreeItems(
@@ -28,80 +31,45 @@ export function listSubtreeItems(
 ): Promise<Item[]> {
   return selectItems(
     executor,
-    `FROM items WHERE id IN (${WITH_SUBTREES} SELECT id FROM subtrees)`,
+    `FROM items WHERE id IN (${buildSubtreesTable('true')} SELECT id FROM subtrees)`,
     [JSON.stringify(rootIds)],
   );
 }
 
-export function countSubtreeItems(
+/** Counts what `listSubtreeItems` returns. */
+export async function countSubtreeItems(
   executor: SqlExecutor,
   rootIds: readonly string[],
 ): Promise<number> {
-  return selectNumber(executor, `${WITH_SUBTREES} SELECT count(*) FROM subtrees`, [
-    JSON.stringify(rootIds),
-  ]);
-}
-
-export interface SubtreeSize {
-  rootId: string;
-  height: number;
-  descendantCount: number;
-}
-
-/** Visits only nonempty containers, and returns no row for an item without children. */
-export function listSubtreeSizes(
-  executor: SqlExecutor,
-  rootIds: readonly string[],
-): Promise<SubtreeSize[]> {
-  return executor.execute(
-    `WITH RECURSIVE containers (root_id, id, child_count, height) AS (
-       SELECT id, id, child_count, 2 FROM items WHERE id IN ${JSON_LIST} AND child_count > 0
-       UNION ALL
-       SELECT root_id, child.id, child.child_count, height + 1 FROM containers
-       JOIN items AS child ON child.effective_parent_id = containers.id AND child.child_count > 0
-     )
-     SELECT root_id AS rootId, max(height) AS height, sum(child_count) AS descendantCount
-     FROM containers GROUP BY root_id`,
+  const groups = await executor.execute<SiblingGroup>(
+    `SELECT effective_parent_id AS effectiveParentId, sum(1 + descendant_count) AS itemCount
+     FROM items WHERE id IN ${JSON_LIST} AND is_active = 1 GROUP BY effective_parent_id`,
     [JSON.stringify(rootIds)],
   );
-}
+  const givenIds = new Set(rootIds);
+  const activeCount = (await attachPaths(executor, groups))
+    .filter(({ path }) => !path.some((ancestor) => givenIds.has(ancestor.id)))
+    .reduce((sum, group) => sum + group.itemCount, 0);
 
-/** Adds each item's path, with one query for the whole list. */
-export async function attachPaths<PlacedItem extends Pick<Item, 'effectiveParentId'>>(
-  executor: SqlExecutor,
-  items: readonly PlacedItem[],
-): Promise<(PlacedItem & { path: PathSegment[] })[]> {
-  const parentIds = new Set(items.map((item) => item.effectiveParentId));
-  const ancestors = await executor.execute<PathSegment & { parentId: string | null }>(
-    `WITH RECURSIVE ancestors (id, name, parentId) AS (
-       SELECT id, name, effective_parent_id FROM items WHERE id IN ${JSON_LIST}
-       UNION
-       SELECT items.id, items.name, items.effective_parent_id
-       FROM ancestors JOIN items ON items.id = ancestors.parentId
-     )
-     SELECT * FROM ancestors`,
-    [JSON.stringify([...parentIds])],
+  // A discarded item has no placement, and so no stored descendant count.
+  const discardedCount = await selectNumber(
+    executor,
+    `${buildSubtreesTable("status = 'discarded'")} SELECT count(*) FROM subtrees`,
+    [JSON.stringify(rootIds)],
   );
-  const ancestorsById = new Map(ancestors.map((ancestor) => [ancestor.id, ancestor]));
-
-  function buildPath(parentId: string | null): PathSegment[] {
-    const parent = parentId === null ? undefined : ancestorsById.get(parentId);
-    if (parent === undefined) return [];
-    return [...buildPath(parent.parentId), { id: parent.id, name: parent.name }];
-  }
-
-  return items.map((item) => ({ ...item, path: buildPath(item.effectiveParentId) }));
+  return activeCount + discardedCount;
 }
 
 /**
  * Returns every node whose placement can depend on the given items, and every node that those
  * placements depend on: the descendants and the ancestors by `parent_id`.
  */
-export async function listRelatedNodes(
+export function listRelatedNodes(
   executor: SqlExecutor,
   itemIds: readonly string[],
 ): Promise<PlacedNode[]> {
-  const rows = await executor.execute<NodeRow>(
+  return selectJsonRows(
+    executor,
     `WITH RECURSIVE
        given (id) AS ${JSON_LIST},
        descendants (id) AS (
@@ -112,14 +80,12 @@ export async function listRelatedNodes(
          SELECT id FROM given
          UNION SELECT items.parent_id FROM ancestors JOIN items ON items.id = ancestors.id
        )
-     SELECT id, parent_id AS parentId, is_active AS isActive, is_container AS isContainer,
-       effective_parent_id AS effectiveParentId, repair_reason AS repairReason
+     SELECT json_object(
+       'id', id, 'parentId', parent_id,
+       'isActive', ${toJsonBoolean('is_active')}, 'isContainer', ${toJsonBoolean('is_container')},
+       'effectiveParentId', effective_parent_id, 'repairReason', repair_reason
+     )
      FROM items WHERE id IN (SELECT id FROM descendants UNION ALL SELECT id FROM ancestors)`,
     [JSON.stringify(itemIds)],
   );
-  return rows.map((row) => ({
-    ...row,
-    isActive: row.isActive === 1,
-    isContainer: row.isContainer === 1,
-  }));
 }

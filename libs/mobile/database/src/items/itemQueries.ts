@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '@snipstow/core';
-import { listImagePaths, type Item, type ItemWithPreview, type SortOrder } from '@snipstow/domain';
+import type { Item, ItemWithPreview, SortOrder } from '@snipstow/domain';
 import type { Page } from '../page';
-import { JSON_LIST, selectNumber, selectValues } from '../sql';
-import { ITEM_COLUMNS, parseItemRow, selectItems, type ItemRow } from './itemRows';
+import { JSON_LIST, selectJsonArray, selectJsonRows, selectNumber, selectValues } from '../sql';
+import { ITEM_FIELDS, selectItems } from './itemRows';
 import { SORT_CLAUSES } from './sortClauses';
 
 const PREVIEW_CHILD_COUNT = 3;
@@ -22,35 +22,32 @@ export function countActiveItems(executor: SqlExecutor): Promise<number> {
   return selectNumber(executor, 'SELECT active_count FROM item_totals');
 }
 
-export async function listChildren(
+export function listChildren(
   executor: SqlExecutor,
   parentId: string | null,
   sortOrder: SortOrder,
   page: Page,
 ): Promise<ItemWithPreview[]> {
-  const rows = await executor.execute<ItemRow & { previewThumbPaths: string }>(
-    `SELECT ${ITEM_COLUMNS}, (
+  return selectJsonRows(
+    executor,
+    `SELECT json_object(${ITEM_FIELDS}, 'previewThumbPaths', json((
        SELECT json_group_array(thumb_path) FROM (
          SELECT child.thumb_path FROM items AS child
          WHERE child.effective_parent_id = items.id AND child.is_active = 1
            AND child.thumb_path IS NOT NULL
          ORDER BY child.created_at DESC LIMIT ${PREVIEW_CHILD_COUNT}
        )
-     ) AS previewThumbPaths
+     )))
      FROM items WHERE effective_parent_id IS ? AND is_active = 1
      ${SORT_CLAUSES[sortOrder]} LIMIT ? OFFSET ?`,
     [parentId, page.limit, page.offset],
   );
-  return rows.map((row) => ({
-    ...parseItemRow(row),
-    previewThumbPaths: JSON.parse(row.previewThumbPaths) as string[],
-  }));
 }
 
 export function listChildIds(executor: SqlExecutor, parentId: string | null): Promise<string[]> {
-  return selectValues(
+  return selectJsonArray(
     executor,
-    'SELECT id FROM items WHERE effective_parent_id IS ? AND is_active = 1',
+    'SELECT json_group_array(id) FROM items WHERE effective_parent_id IS ? AND is_active = 1',
     [parentId],
   );
 }
@@ -106,10 +103,11 @@ export async function listItemImagePaths(
   executor: SqlExecutor,
   { includesUnpushedTombstones }: { includesUnpushedTombstones: boolean },
 ): Promise<string[]> {
-  const rows = await executor.execute<Pick<Item, 'photoPath' | 'thumbPath'>>(
-    `SELECT photo_path AS photoPath, thumb_path AS thumbPath FROM items
+  const pathPairs = await selectJsonArray<(string | null)[]>(
+    executor,
+    `SELECT json_group_array(json_array(photo_path, thumb_path)) FROM items
      WHERE deleted_at IS NULL OR (? AND is_dirty = 1)`,
     [Number(includesUnpushedTombstones)],
   );
-  return rows.flatMap(listImagePaths);
+  return pathPairs.flat().filter((imagePath) => imagePath !== null);
 }

@@ -8,19 +8,16 @@ import {
   type SearchTerm,
 } from '@snipstow/domain';
 import type { Page } from '../page';
-import { selectValues } from '../sql';
-import {
-  CRITERIA_TABLE,
-  getCriteriaParameters,
-  IS_EXPIRED,
-  IS_EXPIRING_SOON,
-  NEEDS_ATTENTION,
-} from './attentionScore';
-import { ITEM_COLUMNS, parseItemRow, type ItemRow } from './itemRows';
+import { selectJsonArray } from '../sql';
+import { IS_EXPIRED, IS_EXPIRING_SOON, NEEDS_ATTENTION } from './attentionScore';
+import { bindCriteria } from './bindCriteria';
+import { selectItems } from './itemRows';
 import { SORT_CLAUSES } from './sortClauses';
 
 interface Statement {
   sql: string;
+  /** Empty if `sql` already returns its rows in order. */
+  sortClause: string;
   parameters: SqlValue[];
 }
 
@@ -30,15 +27,15 @@ const EXPIRY_CONDITIONS = {
   none: 'items.expiry_date IS NULL',
 } satisfies Record<ExpiryFilter, string>;
 
-const HAS_TAG = 'EXISTS (SELECT 1 FROM item_tags WHERE tag_id = ? AND item_row_id = items.row_id)';
+const TAGGED_ROW_IDS = '(SELECT item_row_id FROM item_tags WHERE tag_id = ?)';
 
 /** Takes `filters.tagIds` as its parameters. */
-function buildFilterCondition(filters: ItemFilters): string {
-  const conditions = ['items.is_active = 1', ...filters.tagIds.map(() => HAS_TAG)];
+function buildFilterCondition(rowIdColumn: string, filters: ItemFilters): string {
+  const conditions = filters.tagIds.map(() => `${rowIdColumn} IN ${TAGGED_ROW_IDS}`);
   if (filters.expiry !== null) conditions.push(EXPIRY_CONDITIONS[filters.expiry]);
   if (filters.containersOnly) conditions.push('items.is_container = 1');
   if (filters.needsAttention) conditions.push(NEEDS_ATTENTION);
-  return conditions.join(' AND ');
+  return [...conditions, 'items.is_active = 1'].join(' AND ');
 }
 
 /** Words contain no punctuation, so quoting them leaves no FTS5 syntax in the user's text. */
@@ -57,43 +54,47 @@ function buildMatchExpression(text: string): string {
   return terms.length === 0 ? '""' : terms.map(buildTermExpression).join(' AND ');
 }
 
-function buildSearchStatement(columns: string, search: ItemSearch): Statement {
-  const condition = buildFilterCondition(search.filters);
-  const parameters = [...getCriteriaParameters(search), ...search.filters.tagIds];
-
-  if (search.text.trim() === '') {
-    const sql = `SELECT ${columns} FROM ${CRITERIA_TABLE} CROSS JOIN items
-      WHERE ${condition} ${SORT_CLAUSES[search.sortOrder]}`;
-    return { sql, parameters };
+function buildSearchStatement(column: string, { text, filters, sortOrder }: ItemSearch): Statement {
+  const { tagIds } = filters;
+  if (text.trim() === '') {
+    const sql = `SELECT ${column} FROM items WHERE ${buildFilterCondition('items.row_id', filters)}`;
+    return { sql, sortClause: SORT_CLAUSES[sortOrder], parameters: tagIds };
   }
 
-  // FTS5 streams in rowid order, so a page costs the same however many items match.
-  const selectMatches = `SELECT ${columns} FROM ${CRITERIA_TABLE}
-    CROSS JOIN item_search CROSS JOIN items ON items.row_id = item_search.rowid
-    WHERE ${condition} AND item_search MATCH ?`;
-  const anyMatch = `(${buildMatchExpression(search.text)})`;
+  // FTS5 streams in rowid order, so a page needs no sort. Without the unary plus, SQLite would
+  // repeat the text query for each item of a tag.
+  const selectMatches = `SELECT ${column}
+    FROM item_search CROSS JOIN items ON items.row_id = item_search.rowid
+    WHERE ${buildFilterCondition('+item_search.rowid', filters)} AND item_search MATCH ?`;
+  const anyMatch = `(${buildMatchExpression(text)})`;
   const nameMatch = `name_words : ${anyMatch}`;
   return {
     sql: `${selectMatches} UNION ALL ${selectMatches}`,
-    parameters: [...parameters, nameMatch, ...parameters, `${anyMatch} NOT ${nameMatch}`],
+    sortClause: '',
+    parameters: [...tagIds, nameMatch, ...tagIds, `${anyMatch} NOT ${nameMatch}`],
   };
 }
 
-export async function listMatchingItems(
+export function listMatchingItems(
   executor: SqlExecutor,
   search: ItemSearch,
   page: Page,
 ): Promise<Item[]> {
-  const { sql, parameters } = buildSearchStatement(ITEM_COLUMNS, search);
-  const rows = await executor.execute<ItemRow>(`${sql} LIMIT ? OFFSET ?`, [
-    ...parameters,
-    page.limit,
-    page.offset,
-  ]);
-  return rows.map(parseItemRow);
+  const { sql, sortClause, parameters } = buildSearchStatement('items.row_id', search);
+  // The subquery sorts and skips row ids, so only the items of the page are built.
+  return selectItems(
+    bindCriteria(executor, search),
+    `FROM (${sql} ${sortClause} LIMIT ? OFFSET ?) CROSS JOIN items USING (row_id)`,
+    [...parameters, page.limit, page.offset],
+  );
 }
 
+/** The order is unspecified. */
 export function listMatchingItemIds(executor: SqlExecutor, search: ItemSearch): Promise<string[]> {
   const { sql, parameters } = buildSearchStatement('items.id', search);
-  return selectValues(executor, sql, parameters);
+  return selectJsonArray(
+    bindCriteria(executor, search),
+    `SELECT json_group_array(id) FROM (${sql})`,
+    parameters,
+  );
 }

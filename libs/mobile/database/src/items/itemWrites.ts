@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '@snipstow/core';
+import type { SqlExecutor, SqlValue } from '@snipstow/core';
 import {
   createSortName,
   isActiveItem,
@@ -9,51 +9,74 @@ import {
 } from '@snipstow/domain';
 import { JSON_LIST } from '../sql';
 
-const UPSERTED_FIELDS_BY_COLUMN = {
-  parent_id: 'parentId',
-  name: 'name',
-  note: 'note',
-  tag_names: 'tagNames',
-  is_container: 'isContainer',
-  thumb_path: 'thumbPath',
-  photo_path: 'photoPath',
-  cutout_used: 'cutoutUsed',
-  expiry_date: 'expiryDate',
-  reminder_lead_days: 'reminderLeadDays',
-  created_at: 'createdAt',
-  updated_at: 'updatedAt',
-  last_seen_at: 'lastSeenAt',
-  status: 'status',
-  deleted_at: 'deletedAt',
-  edit_id: 'editId',
-  is_purged: 'isPurged',
-  is_active: 'isActive',
-  sort_name: 'sortName',
-};
-const UPSERTED_COLUMNS = Object.keys(UPSERTED_FIELDS_BY_COLUMN);
-const UPSERTED_FIELDS = Object.values(UPSERTED_FIELDS_BY_COLUMN);
+type Column = [name: string, getValue: (record: ItemRecord) => SqlValue | boolean];
 
-// SQLite requires a WHERE clause to parse ON CONFLICT after a SELECT.
-const UPSERT_STATEMENT = `
-  INSERT INTO items (id, is_dirty, ${UPSERTED_COLUMNS.join(', ')})
-  SELECT value ->> 'id', ?, ${UPSERTED_FIELDS.map((field) => `value ->> '${field}'`).join(', ')}
-  FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET
-    is_dirty = max(is_dirty, excluded.is_dirty),
-    ${UPSERTED_COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ')}`;
+const ID_COLUMN: Column = ['id', (record) => record.id];
+const RECORD_COLUMNS: readonly Column[] = [
+  ['parent_id', (record) => record.parentId],
+  ['name', (record) => record.name],
+  ['note', (record) => record.note],
+  ['tag_names', (record) => JSON.stringify(record.tagNames)],
+  ['is_container', (record) => record.isContainer],
+  ['thumb_path', (record) => record.thumbPath],
+  ['photo_path', (record) => record.photoPath],
+  ['cutout_used', (record) => record.cutoutUsed],
+  ['expiry_date', (record) => record.expiryDate],
+  ['reminder_lead_days', (record) => record.reminderLeadDays],
+  ['created_at', (record) => record.createdAt],
+  ['updated_at', (record) => record.updatedAt],
+  ['last_seen_at', (record) => record.lastSeenAt],
+  ['status', (record) => record.status],
+  ['deleted_at', (record) => record.deletedAt],
+  ['edit_id', (record) => record.editId],
+  ['is_purged', (record) => record.isPurged],
+  ['is_active', isActiveItem],
+  ['sort_name', (record) => createSortName(record.name)],
+];
 
-/** Never clears the dirty flag. The caller then updates placements and the search and tag indexes. */
-export async function upsertItemRows(
+// Without MATERIALIZED, SQLite would serialize a row's array again for each of its columns.
+const WITH_GIVEN_ROWS =
+  'WITH given (cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))';
+
+function serializeRows(records: readonly ItemRecord[], columns: readonly Column[]): string {
+  return JSON.stringify(records.map((record) => columns.map(([, getValue]) => getValue(record))));
+}
+
+/** The caller then updates placements and the search and tag indexes. */
+export async function insertItemRows(
   executor: SqlExecutor,
   records: readonly ItemRecord[],
   { marksDirty }: { marksDirty: boolean },
 ): Promise<void> {
-  const rows = records.map((record) => ({
-    ...record,
-    isActive: isActiveItem(record),
-    sortName: createSortName(record.name),
-  }));
-  await executor.execute(UPSERT_STATEMENT, [Number(marksDirty), JSON.stringify(rows)]);
+  const columns = [ID_COLUMN, ...RECORD_COLUMNS];
+  await executor.execute(
+    `${WITH_GIVEN_ROWS}
+     INSERT INTO items (is_dirty, ${columns.map(([name]) => name).join(', ')})
+     SELECT ?, ${columns.map((_column, index) => `cells ->> ${index}`).join(', ')} FROM given`,
+    [serializeRows(records, columns), Number(marksDirty)],
+  );
+}
+
+/**
+ * Like `insertItemRows`, for rows that hold `previous`. It never clears the dirty flag. It sets only
+ * the columns that change, because SQLite rewrites every index that contains an assigned column.
+ */
+export async function updateItemRows(
+  executor: SqlExecutor,
+  changes: readonly { previous: ItemRecord; next: ItemRecord }[],
+  { marksDirty }: { marksDirty: boolean },
+): Promise<void> {
+  const changedColumns = RECORD_COLUMNS.filter(([, getValue]) =>
+    changes.some(({ previous, next }) => getValue(previous) !== getValue(next)),
+  );
+  const assignments = changedColumns.map(([name], index) => `${name} = cells ->> ${index + 1}`);
+  const records = changes.map((change) => change.next);
+  await executor.execute(
+    `${WITH_GIVEN_ROWS}
+     UPDATE items SET ${['is_dirty = max(is_dirty, ?)', ...assignments].join(', ')}
+     FROM given WHERE items.id = cells ->> 0`,
+    [serializeRows(records, [ID_COLUMN, ...changedColumns]), Number(marksDirty)],
+  );
 }
 
 export async function updatePlacements(

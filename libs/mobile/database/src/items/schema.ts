@@ -29,7 +29,9 @@ export const ITEM_SCHEMA = [
     sort_name TEXT NOT NULL,
     effective_parent_id TEXT,
     repair_reason TEXT,
-    child_count INTEGER NOT NULL DEFAULT 0
+    child_count INTEGER NOT NULL DEFAULT 0,
+    descendant_count INTEGER NOT NULL DEFAULT 0,
+    subtree_height INTEGER NOT NULL DEFAULT 1
   ) STRICT`,
 
   `CREATE INDEX items_by_parent_id ON items (parent_id)`,
@@ -37,8 +39,6 @@ export const ITEM_SCHEMA = [
   `CREATE INDEX children_by_name ON items (effective_parent_id, sort_name) WHERE is_active = 1`,
   `CREATE INDEX child_containers ON items (effective_parent_id, child_count = 0, sort_name)
     WHERE is_active = 1 AND is_container = 1`,
-  `CREATE INDEX nonempty_containers ON items (effective_parent_id, id, child_count)
-    WHERE child_count > 0`,
   `CREATE INDEX items_by_created_at ON items (created_at) WHERE is_active = 1`,
   `CREATE INDEX items_by_name ON items (sort_name) WHERE is_active = 1`,
   `CREATE INDEX items_by_expiry_date ON items (expiry_date, reminder_lead_days)

@@ -21,13 +21,13 @@ export async function insertMoveBatch(
   entries: readonly MoveEntry[],
 ): Promise<void> {
   await executor.execute(
-    'INSERT INTO move_batches (id, created_at, destination_id) VALUES (?, ?, ?)',
-    [batch.id, batch.createdAt, batch.destinationId],
+    'INSERT INTO move_batches (id, created_at, destination_id, item_count) VALUES (?, ?, ?, ?)',
+    [batch.id, batch.createdAt, batch.destinationId, batch.itemCount],
   );
   await executor.execute(
-    `INSERT INTO move_entries (batch_id, item_id, from_parent_id, to_parent_id)
-     SELECT ?, value ->> 'itemId', value ->> 'fromParentId', value ->> 'toParentId'
-     FROM json_each(?)`,
+    `INSERT INTO move_entries (batch_id, item_row_id, from_parent_id, to_parent_id)
+     SELECT ?, items.row_id, value ->> 'fromParentId', value ->> 'toParentId'
+     FROM json_each(?) CROSS JOIN items ON items.id = value ->> 'itemId'`,
     [batch.id, JSON.stringify(entries)],
   );
   await executor.execute(
@@ -41,9 +41,8 @@ export async function insertMoveBatch(
 export async function listMoveBatches(executor: SqlExecutor): Promise<StoredMoveBatch[]> {
   const rows = await executor.execute<Omit<StoredMoveBatch, 'isUndone'> & { isUndone: number }>(
     `SELECT batch.id, batch.created_at AS createdAt, batch.destination_id AS destinationId,
-       batch.undone AS isUndone, destination.name AS destinationName,
-       (SELECT count(*) FROM move_entries WHERE batch_id = batch.id) AS itemCount,
-       (SELECT items.thumb_path FROM move_entries CROSS JOIN items ON items.id = item_id
+       batch.item_count AS itemCount, batch.undone AS isUndone, destination.name AS destinationName,
+       (SELECT items.thumb_path FROM move_entries CROSS JOIN items ON items.row_id = item_row_id
         WHERE batch_id = batch.id AND items.thumb_path IS NOT NULL AND items.deleted_at IS NULL
         LIMIT 1) AS thumbPath
      FROM move_batches AS batch
@@ -61,8 +60,8 @@ export function listEntriesAtDestination(
   page: Page,
 ): Promise<MoveEntry[]> {
   return executor.execute(
-    `SELECT item_id AS itemId, from_parent_id AS fromParentId, to_parent_id AS toParentId
-     FROM move_entries CROSS JOIN items ON items.id = item_id
+    `SELECT items.id AS itemId, from_parent_id AS fromParentId, to_parent_id AS toParentId
+     FROM move_entries CROSS JOIN items ON items.row_id = item_row_id
      WHERE batch_id = ? AND items.is_active = 1 AND items.effective_parent_id IS to_parent_id
      LIMIT ? OFFSET ?`,
     [batchId, page.limit, page.offset],

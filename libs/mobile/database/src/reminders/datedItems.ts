@@ -1,11 +1,7 @@
 import type { SqlExecutor } from '@snipstow/core';
 import type { AttentionCriteria, ExpiryState, Item } from '@snipstow/domain';
-import {
-  CRITERIA_TABLE,
-  getCriteriaParameters,
-  IS_EXPIRED,
-  IS_EXPIRING_SOON,
-} from '../items/attentionScore';
+import { IS_EXPIRED, IS_EXPIRING_SOON } from '../items/attentionScore';
+import { bindCriteria } from '../items/bindCriteria';
 import { selectItems } from '../items/itemRows';
 import type { Page } from '../page';
 import { JSON_LIST, selectNumber } from '../sql';
@@ -16,6 +12,11 @@ export interface NextUndatedChild {
   item: Item;
   /** Includes `item`. */
   remainingCount: number;
+}
+
+interface StateCount {
+  state: ExpiryState;
+  itemCount: number;
 }
 
 const IS_DATED = 'items.is_active = 1 AND items.expiry_date IS NOT NULL';
@@ -34,10 +35,9 @@ export async function countDatedItems(
   executor: SqlExecutor,
   criteria: AttentionCriteria,
 ): Promise<ExpiryCounts> {
-  const rows = await executor.execute<{ state: ExpiryState; itemCount: number }>(
+  const rows = await bindCriteria(executor, criteria).execute<StateCount>(
     `SELECT ${EXPIRY_STATE} AS state, count(*) AS itemCount
-     FROM ${CRITERIA_TABLE} CROSS JOIN items WHERE ${IS_DATED} GROUP BY state`,
-    getCriteriaParameters(criteria),
+     FROM items WHERE ${IS_DATED} GROUP BY state`,
   );
   return Object.fromEntries(rows.map((row) => [row.state, row.itemCount]));
 }
@@ -50,13 +50,13 @@ export function listDatedItems(
 ): Promise<Item[]> {
   // The subquery sorts entries of the expiry index, so only the rows of the page are read.
   return selectItems(
-    executor,
+    bindCriteria(executor, criteria),
     `FROM (
        SELECT items.row_id, ${EXPIRY_STATE} AS state
-       FROM ${CRITERIA_TABLE} CROSS JOIN items WHERE ${IS_DATED}
+       FROM items WHERE ${IS_DATED}
        ORDER BY state, expiry_date, row_id LIMIT ? OFFSET ?
      ) CROSS JOIN items USING (row_id) ORDER BY state, expiry_date, row_id`,
-    [...getCriteriaParameters(criteria), page.limit, page.offset],
+    [page.limit, page.offset],
   );
 }
 

@@ -1,10 +1,12 @@
 import type { SqlExecutor } from '@snipstow/core';
 import {
+  insertItemRows,
   listRelatedNodes,
+  updateItemRows,
   updatePlacements,
   updateSearchIndex,
+  updateSubtreeSizes,
   updateTagIndex,
-  upsertItemRows,
 } from '@snipstow/database';
 import { derivePlacements, isActiveItem, type ItemRecord } from '@snipstow/domain';
 
@@ -42,13 +44,20 @@ async function repairHierarchy(
 ): Promise<void> {
   const nodes = await listRelatedNodes(transaction, changedIds);
   const placements = derivePlacements(nodes);
-  const changedPlacements = nodes.flatMap(({ id, effectiveParentId, repairReason }) => {
-    const placement = placements.get(id);
+  const relocations = nodes.flatMap((node) => {
+    const placement = placements.get(node.id) ?? node;
     const isCurrent =
-      placement?.effectiveParentId === effectiveParentId && placement.repairReason === repairReason;
-    return placement === undefined || isCurrent ? [] : [{ id, ...placement }];
+      placement.effectiveParentId === node.effectiveParentId &&
+      placement.repairReason === node.repairReason;
+    return isCurrent ? [] : { previous: node, next: { id: node.id, ...placement } };
   });
+  const changedPlacements = relocations.map(({ next }) => next);
+  const affectedParentIds = relocations.flatMap(({ previous, next }) => [
+    previous.effectiveParentId,
+    next.effectiveParentId,
+  ]);
   await updatePlacements(transaction, changedPlacements);
+  await updateSubtreeSizes(transaction, affectedParentIds);
 }
 
 /** The single write path for records: it stores them and updates everything derived from them. */
@@ -57,9 +66,10 @@ export async function saveItemVersions(
   changes: readonly VersionChange[],
   options: { marksDirty: boolean },
 ): Promise<void> {
-  if (changes.length === 0) return;
-  const records = changes.map((change) => change.next);
-  await upsertItemRows(transaction, records, options);
+  const newRecords = changes.flatMap(({ previous, next }) => (previous ? [] : next));
+  const updates = changes.flatMap(({ previous, next }) => (previous ? { previous, next } : []));
+  if (newRecords.length > 0) await insertItemRows(transaction, newRecords, options);
+  if (updates.length > 0) await updateItemRows(transaction, updates, options);
 
   const reindexedRecords = selectRecordsWithChanged(getIndexedFields, changes);
   if (reindexedRecords.length > 0) {

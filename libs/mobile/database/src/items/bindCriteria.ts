@@ -1,0 +1,64 @@
+import type { SqlExecutor, SqlValue } from '@snipstow/core';
+import {
+  addCalendarDays,
+  parseCalendarDate,
+  type AttentionCriteria,
+  type Timestamp,
+} from '@snipstow/domain';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+
+// Further unseen days add nothing to the score.
+const MAX_SCORED_DAY_COUNT = 120;
+
+const PARAMETER_PATTERN = /\?|:\w+/g;
+
+/** Returns midday of the last daylight saving change, and how far the clock moved forward. */
+function findLastClockChange(endOfToday: Timestamp): [changedAt: Timestamp, shiftMs: number] {
+  const currentOffset = new Date(endOfToday).getTimezoneOffset();
+  for (let dayCount = 0; dayCount <= MAX_SCORED_DAY_COUNT; dayCount++) {
+    const dayStart = startOfDay(subDays(endOfToday, dayCount));
+    const shiftMs = (dayStart.getTimezoneOffset() - currentOffset) * millisecondsInMinute;
+    if (shiftMs !== 0) return [dayStart.getTime() + millisecondsInDay / 2, shiftMs];
+  }
+  return [0, 0];
+}
+
+function getNamedValues({
+  today,
+  attentionThreshold,
+}: AttentionCriteria): Record<string, SqlValue> {
+  const endOfToday = parseCalendarDate(addCalendarDays(today, 1)).getTime() - 1;
+  const [clockChangedAt, clockShiftMs] = findLastClockChange(endOfToday);
+  return {
+    ':today': today,
+    ':end_of_today': endOfToday,
+    ':threshold': attentionThreshold,
+    ':clock_changed_at': clockChangedAt,
+    ':clock_shift_ms': clockShiftMs,
+  };
+}
+
+/**
+ * Returns an executor for statements that contain the expressions of attentionScore.ts. op-sqlite
+ * binds only by position, so it rewrites their named parameters to positional ones.
+ */
+export function bindCriteria(executor: SqlExecutor, criteria: AttentionCriteria): SqlExecutor {
+  let namedValues: Record<string, SqlValue> | undefined;
+
+  return {
+    execute(sql, parameters = []) {
+      const positionalValues = [...parameters];
+      const values = (sql.match(PARAMETER_PATTERN) ?? []).map((name) => {
+        const value =
+          name === '?'
+            ? positionalValues.shift()
+            : (namedValues ??= getNamedValues(criteria))[name];
+        if (value === undefined) throw new Error(`parameter ${name} has no value in sql ${sql}`);
+        return value;
+      });
+      return executor.execute(sql.replace(PARAMETER_PATTERN, '?'), values);
+    },
+  };
+}
