@@ -5,7 +5,7 @@ import { BackupError } from './backupErrors';
 export const FORMAT_NAME = 'snipstow-backup';
 export const FORMAT_VERSION = 1;
 export const MANIFEST_FILE_NAME = 'manifest.json';
-export const MAX_ITEM_COUNT = 100_000;
+const MAX_ITEM_COUNT = 100_000;
 
 /** Lists the settings that a backup carries. Parsing drops the others, such as `isSyncEnabled`. */
 export const backupSettingsSchema = z.object({

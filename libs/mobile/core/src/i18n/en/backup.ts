@@ -4,7 +4,11 @@ export const backup = {
   neverExported: 'Not exported yet',
   restore: 'Restore from backup',
   percent: '{{percent}}%',
-  size: { kilobytes: '{{size}} KB', megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
+  size: {
+    kilobytes: '{{size}}\u00A0KB',
+    megabytes: '{{size}}\u00A0MB',
+    gigabytes: '{{size}}\u00A0GB',
+  },
   running: {
     export: { title: 'Packing your backup', message: "Keep Snipstow open until it's ready." },
     open: {
@@ -27,10 +31,10 @@ export const backup = {
   preview: {
     title: 'Backup from {{date}}',
     summary: '{{items}} · {{photos}} · {{tags}}',
-    photoCount_one: '{{count, number}} photo',
-    photoCount_other: '{{count, number}} photos',
-    tagCount_one: '{{count, number}} tag',
-    tagCount_other: '{{count, number}} tags',
+    photoCount_one: '{{count, number}}\u00A0photo',
+    photoCount_other: '{{count, number}}\u00A0photos',
+    tagCount_one: '{{count, number}}\u00A0tag',
+    tagCount_other: '{{count, number}}\u00A0tags',
     recover: 'Bring back deleted items',
     moreNames: '{{names}} and {{count, number}} more',
     settings: 'Use its settings',

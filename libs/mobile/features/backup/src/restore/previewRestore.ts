@@ -6,7 +6,8 @@ import { backupSettingsSchema } from '../backupFormat';
 import type { OpenedBackup } from './openBackup';
 import { countPlannedItems, planRestore, type RestoreCounts } from './planRestore';
 
-const SAMPLE_COUNT = 4;
+const SAMPLE_THUMBNAIL_COUNT = 4;
+const SAMPLE_DELETED_ITEM_COUNT = 2;
 
 /** What a backup holds. The counts assume that deleted items are recovered. */
 export interface RestorePreview extends RestoreCounts {
@@ -48,11 +49,11 @@ export async function previewRestore(
     tagCount: countTags(records),
     sampleThumbPaths: records
       .filter((record) => hasImage(record.thumbPath))
-      .slice(0, SAMPLE_COUNT)
+      .slice(0, SAMPLE_THUMBNAIL_COUNT)
       .map((record) => `${rootDirectory}/${record.thumbPath}`),
     sampleDeletedItems: plan
       .filter((item) => item.outcome === 'recoverable')
-      .slice(0, SAMPLE_COUNT)
+      .slice(0, SAMPLE_DELETED_ITEM_COUNT)
       .map((item) => item.record),
     hasDifferentSettings: !shallow(settings, backupSettingsSchema.parse(settingsStore.getState())),
     isArchiveEmpty: (await countActiveItems(database)) === 0,
