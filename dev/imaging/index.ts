@@ -6,7 +6,7 @@ import type { ImagingDependencies } from './canvasImages';
 import { createFakeCutout, type FakeCutout } from './fakeCutout';
 
 export { createBackgroundRemovalCutout } from './backgroundRemovalCutout';
-export { createTestPhoto, type TestPhotoOptions } from './testPhoto';
+export { createTestPhoto } from './testPhoto';
 
 export interface ImagingStandIns {
   imageProcessor: ImageProcessor;

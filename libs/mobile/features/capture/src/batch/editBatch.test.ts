@@ -70,3 +70,12 @@ it('tags the photos that are still queued too', async () => {
     { tagNames: ['winter'] },
   ]);
 });
+
+it('reports a tag that cannot reach a photo that is not saved yet', async () => {
+  jest.spyOn(services.imageProcessor, 'encodeJpeg').mockRejectedValue(new Error('encoder failure'));
+  await queueTwoPhotos();
+
+  const result = saveBatchDetails(services, { namesByEntryId: {}, tagNames: ['winter'] });
+
+  await expect(result).rejects.toThrow('encoder failure');
+});

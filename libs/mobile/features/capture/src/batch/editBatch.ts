@@ -48,7 +48,7 @@ export async function setEntryStyle(
   return fallbackReason;
 }
 
-/** Waits for the photos that are still queued, so the details reach them too. */
+/** Waits for the photos that are still queued, and rejects if a detail cannot reach its photo. */
 export async function saveBatchDetails(
   services: CaptureServices,
   { namesByEntryId, tagNames }: BatchDetails,
@@ -68,4 +68,7 @@ export async function saveBatchDetails(
   const { entries } = services.batchStore.getState();
   const itemIds = entries.flatMap((entry) => (entry.status === 'saved' ? entry.item.id : []));
   for (const tagName of tagNames) await addTagToItems(services, itemIds, tagName);
+  for (const entry of entries) {
+    if (entry.status === 'failed') throw entry.error;
+  }
 }

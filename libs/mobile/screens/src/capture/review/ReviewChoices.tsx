@@ -78,10 +78,12 @@ export function ReviewChoices({
           label={label}
           isSelected={choice === selectedChoice}
           isDisabled={thumbPaths.length === 0}
-          style={styles[layout]}
+          style={isLargeText ? styles.stackedCard : styles.card}
           onPress={() => onSelect(choice)}
         >
-          <ChoicePicture thumbPaths={review && thumbPaths} size={size} />
+          <View style={layout === 'narrow' && styles.belowSelectionMark}>
+            <ChoicePicture thumbPaths={review && thumbPaths} size={size} />
+          </View>
           <Text
             variant="label"
             weight="semibold"
@@ -99,9 +101,9 @@ export function ReviewChoices({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   column: { gap: spacing.sm },
-  regular: { flex: 1 },
-  narrow: { flex: 1, paddingTop: spacing.xl },
-  stacked: { flexDirection: 'row', gap: spacing.sm },
+  card: { flex: 1 },
+  belowSelectionMark: { marginTop: spacing.lg },
+  stackedCard: { flexDirection: 'row', gap: spacing.sm },
   label: { marginVertical: spacing.sm },
   stackedLabel: { flex: 1, marginRight: spacing.xl },
 });
