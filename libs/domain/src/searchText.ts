@@ -16,13 +16,14 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 
 // Han, kana and Thai have no spaces between words, so each character counts as a word.
 const SINGLE_CHARACTER_WORD =
-  '[\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}\\p{Script=Thai}\\p{Extended_Pictographic}]';
+  '[\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}ー\\p{Script=Thai}\\p{Extended_Pictographic}]';
 const FLAG_EMOJI = '[\\u{1F1E6}-\\u{1F1FF}]{2}';
 const LETTER_OR_DIGIT = `(?:(?!${SINGLE_CHARACTER_WORD})[\\p{L}\\p{N}])`;
 
 // Babel expands property escapes in regular expression literals to many kilobytes each.
 const WORD_PATTERN = new RegExp(`${SINGLE_CHARACTER_WORD}|${FLAG_EMOJI}|${LETTER_OR_DIGIT}+`, 'gu');
 const DIACRITIC_PATTERN = new RegExp('\\p{M}', 'gu');
+const APOSTROPHE_SUBSTITUTE_PATTERN = /[´ʼ]/g;
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** One space-separated term: `USB-C` has the words `usb`, `c` and the joined word `usbc`. */
@@ -34,6 +35,7 @@ export interface SearchTerm {
 /** Removes case and accents. */
 export function normalizeText(text: string): string {
   return text
+    .replace(APOSTROPHE_SUBSTITUTE_PATTERN, "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(DIACRITIC_PATTERN, '')
@@ -53,9 +55,18 @@ export function parseSearchTerms(text: string): SearchTerm[] {
     .map((words) => ({ words, joinedWords: splitWords(words.join('')) }));
 }
 
+/** Lets `usbc` find `HDMI/USB-C`, whose joined word is `hdmiusbc`. */
+function joinAdjacentWords(words: readonly string[]): string[] {
+  return words.slice(1).flatMap((word, index) => splitWords(`${words[index]}${word}`));
+}
+
 export function listIndexedWords(text: string): string[] {
-  const terms = parseSearchTerms(text);
-  return [...new Set(terms.flatMap((term) => [...term.words, ...term.joinedWords]))];
+  const indexedWords = parseSearchTerms(text).flatMap(({ words, joinedWords }) => [
+    ...words,
+    ...joinedWords,
+    ...joinAdjacentWords(words),
+  ]);
+  return [...new Set(indexedWords)];
 }
 
 function matchesTerm(text: string, term: SearchTerm): boolean {

@@ -39,3 +39,8 @@ export function deduplicateTagNames(tagNames: readonly string[]): string[] {
   const tagIds = tagNames.map(getTagId);
   return tagNames.filter((tagName, index) => tagIds.indexOf(getTagId(tagName)) === index);
 }
+
+/** Splits typed or pasted text at commas and line breaks. The parts are not trimmed. */
+export function splitTagText(text: string): string[] {
+  return text.split(/[,，、\n]/);
+}

@@ -8,7 +8,7 @@ import { selectNumber } from './sql';
 import { SYNC_SCHEMA } from './sync/schema';
 import { TAG_SCHEMA } from './tags/schema';
 
-/** A list of single statements, because op-sqlite runs only the first statement of a string. */
+/** A list of single statements, because `execute` takes one at a time. */
 type Migration = readonly string[];
 
 /** Migration N sets `user_version` to N. Never change a released migration: append one. */

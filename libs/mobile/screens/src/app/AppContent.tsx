@@ -27,10 +27,7 @@ export function AppContent(): React.JSX.Element {
     <CaptureProvider>
       <SyncHost>
         <NavigationContainer theme={navigationTheme}>
-          <SheetProvider
-            closeLabel={t('common.close')}
-            renderOverlay={(isSheetOpen) => <SnackbarHost isSheetOpen={isSheetOpen} />}
-          >
+          <SheetProvider closeLabel={t('common.close')} overlay={<SnackbarHost />}>
             <BackupProvider>
               <RootNavigator />
             </BackupProvider>

@@ -18,7 +18,8 @@ export interface PickerOptions {
   purpose: 'move' | 'choose';
   /** The level that opens first. It defaults to the parent of the moved items. */
   initialParentId?: string | null;
-  /** Prefills "New container", until the user opens another level. */
+  canCreateContainer?: boolean;
+  /** Prefills "New container", until the user selects another location. */
   newContainerDefaults?: NewContainerDefaults;
   onSelect: (destinationId: string | null) => void;
 }
@@ -31,6 +32,7 @@ export function DestinationPicker({
   purpose,
   source,
   initialParentId = source.commonParentId ?? null,
+  canCreateContainer = true,
   newContainerDefaults,
   onSelect,
 }: DestinationPickerProps): React.JSX.Element {
@@ -59,11 +61,11 @@ export function DestinationPicker({
   }
 
   if (isCreating) {
-    const usesDefaults = levelId === initialParentId && !isSearching;
+    const usesDefaults = selectedId === initialParentId && !isSearching;
     return (
       <NewContainerForm
         defaults={
-          (usesDefaults && newContainerDefaults) || { name: text.trim(), parentId: levelId }
+          (usesDefaults && newContainerDefaults) || { name: text.trim(), parentId: selectedId }
         }
         subtrees={source.subtrees}
         onCreated={onSelect}
@@ -90,7 +92,7 @@ export function DestinationPicker({
           excludedId={initialParentId}
           subtrees={source.subtrees}
           onSelect={onSelect}
-          onCreate={() => setIsCreating(true)}
+          onCreate={canCreateContainer ? () => setIsCreating(true) : undefined}
         />
       </View>
       <ContainerList

@@ -4,13 +4,14 @@ import { Chip, ChipRow } from '@snipstow/ui';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { ItemImage } from '../components/ItemImage';
 import { getItemName } from '../format/itemText';
 
 export interface DestinationShortcutsProps {
   excludedId: string | null;
   subtrees: MovedSubtrees;
   onSelect: (destinationId: string) => void;
-  onCreate: () => void;
+  onCreate?: () => void;
 }
 
 /** "New container", and the recent destinations that accept the moved items. */
@@ -29,11 +30,18 @@ export function DestinationShortcuts({
 
   return (
     <ChipRow>
-      <Chip icon={Plus} label={t('organize.picker.newContainer')} onPress={onCreate} />
+      {onCreate && (
+        <Chip icon={Plus} label={t('organize.picker.newContainer')} onPress={onCreate} />
+      )}
       {containers.map((container) => (
         <Chip
           key={container.id}
           icon={History}
+          leading={
+            container.thumbPath === null ? undefined : (
+              <ItemImage thumbPath={container.thumbPath} size={26} />
+            )
+          }
           label={getItemName(t, container)}
           accessibilityLabel={t('organize.picker.recent', { name: getItemName(t, container) })}
           onPress={() => onSelect(container.id)}

@@ -21,9 +21,9 @@ export function HomeHeader(): React.JSX.Element {
       />
       <FilterChips
         filters={NO_FILTERS}
-        isEverythingSelected={false}
+        isShowingAllItems={false}
         onChange={(filters) => navigation.navigate('Search', { filters, focusesInput: false })}
-        onSelectEverything={() =>
+        onShowAllItems={() =>
           navigation.navigate('Search', { filters: NO_FILTERS, focusesInput: false })
         }
       />

@@ -40,7 +40,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): React.JSX.El
       {isSelecting ? (
         <SelectionHeader scope={{ parentId: null }} />
       ) : (
-        <HeaderBar leading={<AttentionBadge />} trailing={headerButtons} />
+        <HeaderBar leading={hasItems && <AttentionBadge />} trailing={headerButtons} />
       )}
       <QueryBoundary query={itemsQuery} skeleton={<HomeSkeleton />}>
         {(items) =>

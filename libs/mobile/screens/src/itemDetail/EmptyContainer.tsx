@@ -3,7 +3,7 @@ import { Icon, radii, spacing, Text, Touchable, useTheme } from '@snipstow/ui';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAddInside } from './useAddInside';
+import { useAddChild } from './useAddChild';
 
 export interface EmptyContainerProps {
   container: LocatedItem;
@@ -12,13 +12,13 @@ export interface EmptyContainerProps {
 export function EmptyContainer({ container }: EmptyContainerProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const addInside = useAddInside(container);
+  const addChild = useAddChild(container);
 
   return (
     <Touchable
       aria-label={t('items.detail.empty')}
       style={[styles.area, { borderColor: colors.dashedBorder }]}
-      onPress={addInside}
+      onPress={addChild}
     >
       <Icon icon={PackageOpen} size={28} color="secondaryText" />
       <Text variant="label" color="secondaryText" isCentered>

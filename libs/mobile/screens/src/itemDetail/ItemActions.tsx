@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoveSheet } from '../move/MoveSheet';
 import { useAppNavigation } from '../navigation/navigationHooks';
-import { useAddInside } from './useAddInside';
+import { useAddChild } from './useAddChild';
 import type { LastSeen } from './useLastSeen';
 
 export interface ItemActionsProps {
@@ -20,7 +20,7 @@ export interface ItemActionsProps {
 export function ItemActions({ item, lastSeen }: ItemActionsProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const addInside = useAddInside(item);
+  const addChild = useAddChild(item);
   const [isMoving, setIsMoving] = useState(false);
 
   return (
@@ -30,7 +30,7 @@ export function ItemActions({ item, lastSeen }: ItemActionsProps): React.JSX.Ele
           icon={Plus}
           label={t('items.detail.addInside')}
           isPrimary
-          onPress={addInside}
+          onPress={addChild}
         />
       )}
       <ActionBarButton

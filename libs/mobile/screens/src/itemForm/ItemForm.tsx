@@ -4,7 +4,7 @@ import { getErrorMessage, useServices } from '@snipstow/core';
 import type { Item, ItemFields } from '@snipstow/domain';
 import { Button, HeaderBar, Screen, TextButton } from '@snipstow/ui';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useReturnToContainer } from '../navigation/navigationHooks';
@@ -59,6 +59,15 @@ export function ItemForm({
     leaveConfirmation.allowLeaving();
     navigation.goBack();
   });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: () => setSaveErrorMessage(undefined),
+      }),
+    [form],
+  );
 
   async function saveFields(fields: ItemFields): Promise<void> {
     if (isSavingRef.current) return;

@@ -1,4 +1,4 @@
-import { deduplicateTagNames, MAX_TAG_LENGTH, tagNameSchema } from '@snipstow/domain';
+import { deduplicateTagNames, MAX_TAG_LENGTH, splitTagText, tagNameSchema } from '@snipstow/domain';
 import { Chip, Field, spacing, TextInput, useFieldFrameStyle } from '@snipstow/ui';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -8,8 +8,6 @@ import { TagSuggestions } from '../components/TagSuggestions';
 import { getLengthFeedback } from '../format/lengthFeedback';
 import type { TagInput } from './formValues';
 
-const TAG_SEPARATOR_PATTERN = /[,，、\n]/;
-
 export interface TagFieldProps {
   value: TagInput;
   onChange: (value: TagInput) => void;
@@ -17,7 +15,7 @@ export interface TagFieldProps {
 
 /** Turns each completed part of `text` into a tag. A part that is too long stays as text. */
 function parseTagText(tagNames: readonly string[], text: string): TagInput {
-  const parts = text.split(TAG_SEPARATOR_PATTERN);
+  const parts = splitTagText(text);
   const unfinishedPart = parts.pop() ?? '';
   const completedNames = parts.map((part) => part.trim()).filter((name) => name !== '');
   const validNames = completedNames.filter((name) => tagNameSchema.safeParse(name).success);

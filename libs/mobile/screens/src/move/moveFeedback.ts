@@ -1,6 +1,7 @@
 import { useServices } from '@snipstow/core';
 import type { MoveBatch } from '@snipstow/domain';
 import { useUndoMoveMutation } from '@snipstow/feature-items';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowSnackbar } from '../snackbar/snackbarHooks';
 
@@ -14,7 +15,18 @@ export function useUndoMove(): (batchId: string) => void {
     showSnackbar({ message: t('organize.restored', { ...result }) });
   });
 
-  return undoMutation.mutate;
+  // A ref, because a second tap can arrive before the first has disabled the button.
+  const requestedBatchIdRef = useRef<string>(null);
+
+  return (batchId) => {
+    if (requestedBatchIdRef.current === batchId) return;
+    requestedBatchIdRef.current = batchId;
+    undoMutation.mutate(batchId, {
+      onSettled: (result) => {
+        if (!result?.restoredCount) requestedBatchIdRef.current = null;
+      },
+    });
+  };
 }
 
 /** Returns a function that shows the snackbar with Undo for a completed move. */

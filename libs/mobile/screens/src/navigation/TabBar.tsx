@@ -1,19 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { BAR_MAX_FONT_SCALE, Icon, radii, spacing, Text, Touchable, useTheme } from '@snipstow/ui';
+import { BAR_MAX_FONT_SCALE, Icon, radii, Text, Touchable, useTheme } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SelectionActions } from '../selection/SelectionActions';
-import { useSelectionState } from '../selection/selectionHooks';
-import { useSnackbarAnchor } from '../snackbar/snackbarHooks';
 import { TABS } from './tabs';
 
-/** Shows the tabs, or the selection's actions while Selection mode is on. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.JSX.Element {
-  const { colors } = useTheme();
-  const isSelecting = useSelectionState((selection) => selection.isSelecting);
-  const handleLayout = useSnackbarAnchor();
-  const paddingBottom = Math.max(insets.bottom, spacing.xs);
-
+export function TabBar({ state, navigation }: BottomTabBarProps): React.JSX.Element {
   function selectTab(index: number): void {
     const route = state.routes[index];
     if (route === undefined) return;
@@ -23,26 +14,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.
   }
 
   return (
-    <View
-      style={[
-        styles.bar,
-        { paddingBottom, backgroundColor: colors.surface, borderColor: colors.divider },
-      ]}
-      onLayout={handleLayout}
-    >
-      <SelectionActions />
-      {!isSelecting && (
-        <View role="tablist" style={styles.tabs}>
-          {TABS.map((tab, index) => (
-            <TabButton
-              key={tab.name}
-              tab={tab}
-              isActive={index === state.index}
-              onPress={() => selectTab(index)}
-            />
-          ))}
-        </View>
-      )}
+    <View role="tablist" style={styles.tabs}>
+      {TABS.map((tab, index) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isActive={index === state.index}
+          onPress={() => selectTab(index)}
+        />
+      ))}
     </View>
   );
 }
@@ -88,7 +68,6 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): React.JSX.Elemen
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1 },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 7, borderRadius: radii.control },
   indicator: {

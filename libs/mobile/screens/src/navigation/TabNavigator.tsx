@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomBar } from './BottomBar';
 import type { TabRoutes } from './routes';
-import { TabBar } from './TabBar';
 import { TABS } from './tabs';
-import { TabStack } from './TabStack';
+import { TabStackNavigator } from './TabStackNavigator';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -10,11 +10,11 @@ export function TabNavigator(): React.JSX.Element {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <BottomBar {...props} />}
     >
       {TABS.map((tab) => (
         <Tabs.Screen key={tab.name} name={tab.name}>
-          {() => <TabStack firstRoute={tab.firstRoute} />}
+          {() => <TabStackNavigator firstRoute={tab.firstRoute} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

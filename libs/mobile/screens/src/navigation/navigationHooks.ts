@@ -1,7 +1,7 @@
 import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
-import type { AppNavigation, RootRoutes, TabName } from './routes';
+import type { AppNavigation, RootRoutes, TabRouteName } from './routes';
 
 /** A navigator handles each params object only once, so every navigation needs a new one. */
 function createHomeParams(): RootRoutes['Tabs'] {
@@ -37,7 +37,7 @@ export function useReturnToContainer(): (containerId: string | null) => void {
     const [tabsRoute] = navigation.getState().routes;
     const tabName = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'ArchiveTab';
     navigation.popTo('Tabs', {
-      screen: tabName as TabName,
+      screen: tabName as TabRouteName,
       params: { screen: 'ItemDetail', params: { itemId }, pop: true },
     });
   };

@@ -21,9 +21,9 @@ export type TabStackRoutes = {
   Privacy: undefined;
 };
 
-export type TabName = 'ArchiveTab' | 'RemindersTab' | 'CleanupTab' | 'SettingsTab';
+export type TabRouteName = 'ArchiveTab' | 'RemindersTab' | 'CleanupTab' | 'SettingsTab';
 
-export type TabRoutes = Record<TabName, NavigatorScreenParams<TabStackRoutes> | undefined>;
+export type TabRoutes = Record<TabRouteName, NavigatorScreenParams<TabStackRoutes> | undefined>;
 
 /** Full-screen routes, which cover the tab bar. */
 export type RootRoutes = CaptureRoutes & {

@@ -1,6 +1,7 @@
 import { Footer, IconButton, useTheme } from '@snipstow/ui';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -25,8 +26,18 @@ export function ZoomableImage({
 }: ZoomableImageProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const zoom = useZoom();
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const zoom = useZoom(aspectRatio);
   const buttonStyle = { backgroundColor: colors.fill };
+  const handleError = useEffectEvent(onError);
+
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) => setAspectRatio(width / height),
+      () => handleError(),
+    );
+  }, [uri]);
 
   return (
     <>

@@ -16,8 +16,9 @@ interface Zoom {
 }
 
 /** Pinch, drag and double tap for one view that fills its viewport. */
-export function useZoom(): Zoom {
-  const [viewport, setViewport] = useState<Viewport>({ width: 0, height: 0 });
+export function useZoom(imageAspectRatio: number): Zoom {
+  const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
+  const viewport: Viewport = { ...viewportSize, imageAspectRatio };
   const transform = useSharedValue({ x: 0, y: 0, scale: 1 });
 
   function animateScale(factor: number, focalPoint: Point): void {
@@ -50,7 +51,7 @@ export function useZoom(): Zoom {
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
     style,
     handleLayout: ({ nativeEvent: { layout } }) =>
-      setViewport({ width: layout.width, height: layout.height }),
+      setViewportSize({ width: layout.width, height: layout.height }),
     multiplyScale: (factor) =>
       animateScale(factor, { x: viewport.width / 2, y: viewport.height / 2 }),
   };

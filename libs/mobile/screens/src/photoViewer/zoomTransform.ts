@@ -13,6 +13,8 @@ export interface ZoomTransform extends Point {
 export interface Viewport {
   width: number;
   height: number;
+  /** The width divided by the height of the image that is fitted into the viewport. */
+  imageAspectRatio: number;
 }
 
 function clampValue(value: number, min: number, max: number): number {
@@ -27,8 +29,10 @@ export function translateTransform(
   viewport: Viewport,
 ): ZoomTransform {
   'worklet';
-  const maxX = (viewport.width * (transform.scale - 1)) / 2;
-  const maxY = (viewport.height * (transform.scale - 1)) / 2;
+  const { width, height, imageAspectRatio } = viewport;
+  const imageWidth = Math.min(width, height * imageAspectRatio) * transform.scale;
+  const maxX = Math.max(0, imageWidth - width) / 2;
+  const maxY = Math.max(0, imageWidth / imageAspectRatio - height) / 2;
   return {
     scale: transform.scale,
     x: clampValue(transform.x + offset.x, -maxX, maxX),
@@ -45,10 +49,10 @@ export function scaleTransform(
 ): ZoomTransform {
   'worklet';
   const scale = clampValue(transform.scale * factor, 1, MAX_SCALE);
-  const shrinkage = 1 - scale / transform.scale;
+  const offsetFactor = 1 - scale / transform.scale;
   const offset = {
-    x: (focalPoint.x - viewport.width / 2 - transform.x) * shrinkage,
-    y: (focalPoint.y - viewport.height / 2 - transform.y) * shrinkage,
+    x: (focalPoint.x - viewport.width / 2 - transform.x) * offsetFactor,
+    y: (focalPoint.y - viewport.height / 2 - transform.y) * offsetFactor,
   };
   return translateTransform({ x: transform.x, y: transform.y, scale }, offset, viewport);
 }

@@ -25,6 +25,8 @@ export function RemovalDialog({
       ? t(`organize.removal.${kind}.countedTitle`, { count: selectedCount })
       : t(`organize.removal.${kind}.namedTitle`, { name: getItemName(t, singleItem) });
   const hasContents = descendantCount > 0;
+  const contentsQuestion = t('organize.removal.contents', { count: descendantCount });
+  const consequence = t(`organize.removal.${kind}.consequence`);
 
   // Children that a sync adds while the dialog is open are never removed unasked.
   const confirmAction: DialogAction = {
@@ -41,11 +43,8 @@ export function RemovalDialog({
   return (
     <ConfirmationDialog
       title={title}
-      message={
-        hasContents
-          ? t('organize.removal.contents', { count: descendantCount })
-          : t(`organize.removal.${kind}.consequence`)
-      }
+      message={hasContents ? contentsQuestion : consequence}
+      footnote={hasContents ? consequence : undefined}
       actions={hasContents ? [confirmAction, includeChildrenAction] : [confirmAction]}
       cancelLabel={t('common.cancel')}
       onClose={onClose}

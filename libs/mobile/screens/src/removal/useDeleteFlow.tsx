@@ -2,6 +2,7 @@ import { useServices } from '@snipstow/core';
 import {
   useDeleteItemsMutation,
   useRemovalSummaryMutation,
+  type ChildPolicy,
   type Removal,
 } from '@snipstow/feature-items';
 import type { ReactNode } from 'react';
@@ -29,18 +30,18 @@ export function useDeleteFlow(onDeleted?: () => void): DeleteFlow {
     onDeleted?.();
   }
 
+  function deleteItems(itemIds: readonly string[], childPolicy: ChildPolicy): void {
+    showSnackbar({ message: t('organize.removal.deleting') });
+    deleteMutation.mutate({ itemIds, childPolicy }, { onSuccess: reportDeletion });
+  }
+
   return {
     requestDelete: summaryMutation.mutate,
     dialog: summaryMutation.isSuccess && (
       <RemovalDialog
         kind="delete"
         summary={summaryMutation.data}
-        onConfirm={(childPolicy) =>
-          deleteMutation.mutate(
-            { itemIds: summaryMutation.variables, childPolicy },
-            { onSuccess: reportDeletion },
-          )
-        }
+        onConfirm={(childPolicy) => deleteItems(summaryMutation.variables, childPolicy)}
         onClose={summaryMutation.reset}
       />
     ),

@@ -10,16 +10,16 @@ import { FilterSheetContent } from './FilterSheetContent';
 const TAG_CHIP_COUNT = 8;
 
 export interface FilterChipsProps extends FilterControlProps {
-  isEverythingSelected: boolean;
-  onSelectEverything: () => void;
+  isShowingAllItems: boolean;
+  onShowAllItems: () => void;
 }
 
 /** The common filters in one row, after a button that opens all of them. */
 export function FilterChips({
   filters,
-  isEverythingSelected,
+  isShowingAllItems,
   onChange,
-  onSelectEverything,
+  onShowAllItems,
 }: FilterChipsProps): React.JSX.Element {
   const { t } = useTranslation();
   const { data: tags = [] } = useTagsQuery();
@@ -46,8 +46,8 @@ export function FilterChips({
         <Chip
           role="checkbox"
           label={t('search.filters.everything')}
-          isSelected={isEverythingSelected}
-          onPress={onSelectEverything}
+          isSelected={isShowingAllItems}
+          onPress={onShowAllItems}
         />
         <ExpiryFilterChips
           options={['expiringSoon', 'expired']}
@@ -66,7 +66,7 @@ export function FilterChips({
           onPress={() => onChange({ ...filters, containersOnly: !filters.containersOnly })}
         />
       </ChipRow>
-      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      <Sheet isOpen={isSheetOpen} isTall onClose={() => setIsSheetOpen(false)}>
         <FilterSheetContent initialFilters={filters} tags={tags} onApply={applyFilters} />
       </Sheet>
     </>

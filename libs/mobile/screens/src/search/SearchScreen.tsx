@@ -1,9 +1,7 @@
 import { useAttentionCriteria, useSetting } from '@snipstow/core';
 import { countActiveFilters, NO_FILTERS, type ItemSearch } from '@snipstow/domain';
 import { useItemSearchQuery } from '@snipstow/feature-items';
-import { Button, EmptyState, Screen, SearchField, spacing, TextButton } from '@snipstow/ui';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import SearchX from 'lucide-react-native/icons/search-x';
+import { Screen, SearchField, spacing, TextButton } from '@snipstow/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -14,6 +12,7 @@ import type { TabScreenProps } from '../navigation/routes';
 import { SelectionHeader } from '../selection/SelectionHeader';
 import { useSelectionMode } from '../selection/selectionHooks';
 import { FilterChips } from './FilterChips';
+import { NoMatches } from './NoMatches';
 import { ResultList } from './ResultList';
 import { ResultToolbar } from './ResultToolbar';
 
@@ -25,9 +24,9 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
   const search: ItemSearch = { ...useAttentionCriteria(), text: text.trim(), filters, sortOrder };
   const resultsQuery = useItemSearchQuery(search);
   const isSelecting = useSelectionMode();
-  const showsEverything = search.text === '' && countActiveFilters(filters) === 0;
+  const isUnfiltered = search.text === '' && countActiveFilters(filters) === 0;
 
-  function showEverything(): void {
+  function clearSearch(): void {
     Keyboard.dismiss();
     setText('');
     setFilters(NO_FILTERS);
@@ -36,8 +35,12 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
   return (
     <Screen>
       {isSelecting && <SelectionHeader scope={{ search }} />}
-      {/* Hidden instead of unmounted, so the field does not take the focus again afterward. */}
-      <View style={[styles.header, isSelecting && styles.hidden]}>
+      {/* Collapsed instead of unmounted, so the field does not take the focus again afterward. */}
+      <View
+        collapsable={false}
+        aria-hidden={isSelecting}
+        style={isSelecting ? styles.collapsedHeader : styles.header}
+      >
         <View style={styles.searchRow}>
           <View style={styles.searchField}>
             <SearchField
@@ -52,9 +55,9 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
         </View>
         <FilterChips
           filters={filters}
-          isEverythingSelected={showsEverything}
+          isShowingAllItems={isUnfiltered}
           onChange={setFilters}
-          onSelectEverything={showEverything}
+          onShowAllItems={clearSearch}
         />
       </View>
       {!isSelecting && (
@@ -62,18 +65,8 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
       )}
       <QueryBoundary query={resultsQuery}>
         {(items) => {
-          if (items.length === 0) {
-            return (
-              <EmptyState icon={SearchX} title={t('search.noMatches')}>
-                <Button
-                  icon={LayoutGrid}
-                  label={t('search.browseEverything')}
-                  onPress={showEverything}
-                />
-              </EmptyState>
-            );
-          }
-          return showsEverything ? (
+          if (items.length === 0) return <NoMatches onShowAllItems={clearSearch} />;
+          return isUnfiltered ? (
             <ItemGrid query={resultsQuery} phoneColumnCount={3} Tile={ItemTile} />
           ) : (
             <ResultList query={resultsQuery} search={search} />
@@ -86,7 +79,7 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
-  hidden: { display: 'none' },
+  collapsedHeader: { height: 0, overflow: 'hidden' },
   searchRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   searchField: { flex: 1 },
 });

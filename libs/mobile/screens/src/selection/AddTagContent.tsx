@@ -1,6 +1,6 @@
 import { useServices } from '@snipstow/core';
-import { MAX_TAG_LENGTH, tagNameSchema } from '@snipstow/domain';
-import { useAddTagMutation } from '@snipstow/feature-items';
+import { MAX_TAG_LENGTH, splitTagText, tagNameSchema } from '@snipstow/domain';
+import { useAddTagsMutation } from '@snipstow/feature-items';
 import { SheetContent, TextField } from '@snipstow/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +17,13 @@ export function AddTagContent({ itemIds, onDone }: AddTagContentProps): React.JS
   const { t } = useTranslation();
   const { haptics } = useServices();
   const showSnackbar = useShowSnackbar();
-  const addTagMutation = useAddTagMutation();
+  const addTagsMutation = useAddTagsMutation();
   const [text, setText] = useState('');
 
-  function addTag(tagName: string): void {
-    if (!tagNameSchema.safeParse(tagName).success) return;
-    addTagMutation.mutate({ itemIds, tagName }, { onSuccess: () => reportAddedTag(tagName) });
+  function addTags(tagText: string): void {
+    const tagNames = splitTagText(tagText).filter((part) => part.trim() !== '');
+    if (tagNames.length === 0 || !tagNameSchema.safeParse(tagText).success) return;
+    addTagsMutation.mutate({ itemIds, tagNames }, { onSuccess: () => reportAddedTag(tagText) });
   }
 
   function reportAddedTag(name: string): void {
@@ -41,9 +42,9 @@ export function AddTagContent({ itemIds, onDone }: AddTagContentProps): React.JS
         enterKeyHint="done"
         {...getLengthFeedback(t, text, MAX_TAG_LENGTH)}
         onChangeText={setText}
-        onSubmitEditing={() => addTag(text.trim())}
+        onSubmitEditing={() => addTags(text.trim())}
       />
-      <TagSuggestions text={text} onSelect={addTag} />
+      <TagSuggestions text={text} onSelect={addTags} />
     </SheetContent>
   );
 }

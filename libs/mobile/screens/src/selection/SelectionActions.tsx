@@ -1,4 +1,5 @@
 import { ActionBar, ActionBarButton, Sheet, spacing } from '@snipstow/ui';
+import { useIsMutating } from '@tanstack/react-query';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Tag from 'lucide-react-native/icons/tag';
@@ -27,6 +28,8 @@ export function SelectionActions(): React.JSX.Element {
   const deleteFlow = useDeleteFlow(endSelection);
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
   const [itemIds, setItemIds] = useState<readonly string[]>([]);
+  const isWriting = useIsMutating() > 0;
+  const isDisabled = selectedIds.size === 0 || isWriting;
 
   function openSheet(name: SheetName): void {
     setItemIds([...selectedIds]);
@@ -53,14 +56,14 @@ export function SelectionActions(): React.JSX.Element {
                 icon={icon}
                 label={t(`organize.selection.${name}`)}
                 isPrimary={name === 'move'}
-                isDisabled={selectedIds.size === 0}
+                isDisabled={isDisabled}
                 onPress={() => openSheet(name)}
               />
             ))}
             <ActionBarButton
               icon={Trash}
               label={t('common.delete')}
-              isDisabled={selectedIds.size === 0}
+              isDisabled={isDisabled}
               onPress={() => deleteFlow.requestDelete([...selectedIds])}
             />
           </ActionBar>

@@ -1,5 +1,6 @@
-import { useListItemIdsMutation, type ItemScope } from '@snipstow/feature-items';
+import { useItemIdsQuery, type ItemScope } from '@snipstow/feature-items';
 import { HeaderBar, TextButton } from '@snipstow/ui';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelectionState } from './selectionHooks';
 
@@ -10,8 +11,15 @@ export interface SelectionHeaderProps {
 
 export function SelectionHeader({ scope }: SelectionHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { selectedIds, selectItems, endSelection } = useSelectionState((state) => state);
-  const listIdsMutation = useListItemIdsMutation();
+  const { selectedIds, selectItems, retainItems, endSelection } = useSelectionState(
+    (state) => state,
+  );
+  const { data: itemIds } = useItemIdsQuery(scope);
+
+  // An undo or a sync can take a selected item out of the list. No action may then apply to it.
+  useEffect(() => {
+    if (itemIds !== undefined) retainItems(itemIds);
+  }, [itemIds, retainItems]);
 
   return (
     <HeaderBar
@@ -21,7 +29,8 @@ export function SelectionHeader({ scope }: SelectionHeaderProps): React.JSX.Elem
         <TextButton
           label={t('organize.selection.selectAll')}
           weight="semibold"
-          onPress={() => listIdsMutation.mutate(scope, { onSuccess: selectItems })}
+          isDisabled={itemIds === undefined}
+          onPress={() => selectItems(itemIds ?? [])}
         />
       }
     />

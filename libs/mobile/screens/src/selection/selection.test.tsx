@@ -1,4 +1,5 @@
 import {
+  applyRemoteEdit,
   insertManyItems,
   insertNestedItems,
   listChildNames,
@@ -6,7 +7,7 @@ import {
 } from '@snipstow/dev/itemTesting';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 let services, box;
 
@@ -48,7 +49,7 @@ it('adds a tag to the selection', async () => {
   await user.paste(await screen.findByLabelText('Tag'), 'attic');
   await user.press(screen.getByRole('button', { name: 'Create “attic”' }));
 
-  await screen.findByText('Added “attic” to 1 item');
+  await screen.findByText('1 item is tagged “attic”');
   expect(await searchNames(services, 'attic')).toEqual(['Box']);
 });
 
@@ -75,4 +76,12 @@ it.each([
   await completeAnimations();
 
   expect(await listChildNames(services, null)).toEqual(expectedNames);
+});
+
+it('deselects an item that leaves the list', async () => {
+  await selectOnHome(/^Box/);
+
+  await act(() => applyRemoteEdit(services, box, { status: 'discarded' }));
+
+  expect(await screen.findByText('0 selected')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useServices } from '@snipstow/core';
 import { useBackHandler } from '@snipstow/ui';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useUiStores } from '../app/uiStores';
 import { useOpenItem } from '../navigation/navigationHooks';
@@ -27,6 +28,9 @@ export function useSelectionMode(): boolean {
 
   useBackHandler(isSelecting, endSelection);
   useFocusEffect(useCallback(() => endSelection, [endSelection]));
+  useEffect(() => {
+    if (isSelecting) Keyboard.dismiss();
+  }, [isSelecting]);
   return isSelecting;
 }
 

@@ -6,6 +6,8 @@ export interface SelectionState {
   /** Enters Selection mode with exactly these items. */
   selectItems: (itemIds: readonly string[]) => void;
   toggleItem: (itemId: string) => void;
+  /** Deselects every item that is not in `itemIds`. */
+  retainItems: (itemIds: readonly string[]) => void;
   endSelection: () => void;
 }
 
@@ -20,6 +22,10 @@ export function createSelectionStore(): SelectionStore {
       const selectedIds = new Set(getState().selectedIds);
       if (!selectedIds.delete(itemId)) selectedIds.add(itemId);
       setState({ isSelecting: true, selectedIds });
+    },
+    retainItems: (itemIds) => {
+      const { selectedIds } = getState();
+      setState({ selectedIds: new Set(itemIds.filter((id) => selectedIds.has(id))) });
     },
     endSelection: () => setState({ isSelecting: false, selectedIds: new Set() }),
   }));

@@ -1,4 +1,4 @@
-import { Snackbar, spacing } from '@snipstow/ui';
+import { Snackbar, spacing, useIsSheetOpen } from '@snipstow/ui';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -9,14 +9,11 @@ import { useUiStores } from '../app/uiStores';
 const ACTION_DURATION_MS = 10_000;
 const MESSAGE_DURATION_MS = 5_000;
 
-export interface SnackbarHostProps {
-  isSheetOpen: boolean;
-}
-
 /** Lives above the navigator, so a snackbar survives navigation. */
-export function SnackbarHost({ isSheetOpen }: SnackbarHostProps): React.JSX.Element | null {
+export function SnackbarHost(): React.JSX.Element | null {
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isSheetOpen = useIsSheetOpen();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const { snackbar, bottomOffset, dismissSnackbar } = useStore(useUiStores().snackbarStore);
 
   useEffect(() => {
@@ -28,8 +25,9 @@ export function SnackbarHost({ isSheetOpen }: SnackbarHostProps): React.JSX.Elem
 
   if (snackbar === null) return null;
   const { message, action } = snackbar;
-  const isBottomCovered = isSheetOpen || isKeyboardVisible;
-  const position = isBottomCovered ? { top: insets.top } : { bottom: bottomOffset + spacing.sm };
+  const position = isSheetOpen
+    ? { top: insets.top }
+    : { bottom: keyboardHeight + bottomOffset + spacing.sm };
 
   function handleActionPress(): void {
     dismissSnackbar();

@@ -25,7 +25,6 @@ export function EmptyState({
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { gap, paddingVertical: gap }]}
     >

@@ -1,4 +1,5 @@
 import { radii, spacing } from '@snipstow/design-tokens';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -15,6 +16,8 @@ export interface ChipProps {
   /** With `checkbox` or `radio`, screen readers announce `isSelected`. */
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconComponent;
+  /** Replaces the icon, for example with a thumbnail. */
+  leading?: ReactNode;
   trailingIcon?: IconComponent;
   dotColor?: string;
   isSelected?: boolean;
@@ -27,6 +30,7 @@ export function Chip({
   accessibilityLabel = label,
   role = 'button',
   icon,
+  leading,
   trailingIcon,
   dotColor,
   isSelected = false,
@@ -50,7 +54,7 @@ export function Chip({
       onPress={() => onPress()}
     >
       {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
-      {icon && <Icon icon={icon} size={16} color={textColor} />}
+      {leading ?? (icon && <Icon icon={icon} size={16} color={textColor} />)}
       {label !== '' && (
         <Text
           variant="label"

@@ -18,6 +18,7 @@ export type DialogAction = Pick<ButtonProps, 'label' | 'variant' | 'onPress'>;
 export interface ConfirmationDialogProps {
   title: string;
   message?: string;
+  footnote?: string;
   actions: readonly DialogAction[];
   cancelLabel: string;
   /** Called after any choice. The parent then stops rendering the dialog. */
@@ -28,6 +29,7 @@ export interface ConfirmationDialogProps {
 export function ConfirmationDialog({
   title,
   message,
+  footnote,
   actions,
   cancelLabel,
   onClose,
@@ -35,6 +37,7 @@ export function ConfirmationDialog({
   const { colors } = useTheme();
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
+  const [hasOpened, setHasOpened] = useState(false);
   const [choice, setChoice] = useState<DialogAction | 'cancel' | null>(null);
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -63,12 +66,13 @@ export function ConfirmationDialog({
       {...EDGE_TO_EDGE_PROPS}
       style={styles.modal}
       onBackButtonPress={() => selectChoice('cancel')}
+      onModalShow={() => setHasOpened(true)}
       onModalHide={handleHide}
     >
       <ScrollView
         alwaysBounceVertical={false}
         onAccessibilityEscape={() => selectChoice('cancel')}
-        style={[styles.panel, { backgroundColor: colors.surface }]}
+        style={[styles.panel, !hasOpened && styles.opening, { backgroundColor: colors.surface }]}
       >
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
@@ -76,6 +80,11 @@ export function ConfirmationDialog({
         {message !== undefined && (
           <Text variant="label" style={styles.message}>
             {message}
+          </Text>
+        )}
+        {footnote !== undefined && (
+          <Text variant="label" color="secondaryText" style={styles.message}>
+            {footnote}
           </Text>
         )}
         <Footer>
@@ -97,6 +106,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  // A destructive button must not catch a second tap while it slides past the finger.
+  opening: { pointerEvents: 'none' },
   title: { marginTop: spacing.xl, marginBottom: spacing.sm, marginHorizontal: spacing.lg },
   message: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
 });

@@ -55,7 +55,7 @@ export function SheetPanel({
 
   return (
     <View
-      aria-modal={isOpen}
+      collapsable={false}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}

@@ -1,20 +1,20 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SheetContext } from './sheetContext';
+import { IsSheetOpenContext, SheetContext } from './sheetContext';
 
 export interface SheetProviderProps {
   /** The accessible name of the backdrop. */
   closeLabel: string;
-  /** Renders what stays visible above the sheets. */
-  renderOverlay: (isSheetOpen: boolean) => ReactNode;
+  /** Stays visible above the sheets. */
+  overlay: ReactNode;
   children: ReactNode;
 }
 
 /** Draws sheets above `children`, which it hides from screen readers while a sheet is open. */
 export function SheetProvider({
   closeLabel,
-  renderOverlay,
+  overlay,
   children,
 }: SheetProviderProps): React.JSX.Element {
   const [openCount, setOpenCount] = useState(0);
@@ -28,14 +28,16 @@ export function SheetProvider({
 
   return (
     <SheetContext value={host}>
-      <View collapsable={false} style={styles.container}>
-        <PortalProvider>
-          <View collapsable={false} aria-hidden={openCount > 0} style={styles.container}>
-            {children}
-          </View>
-        </PortalProvider>
-      </View>
-      {renderOverlay(openCount > 0)}
+      <IsSheetOpenContext value={openCount > 0}>
+        <View collapsable={false} style={styles.container}>
+          <PortalProvider>
+            <View collapsable={false} aria-hidden={openCount > 0} style={styles.container}>
+              {children}
+            </View>
+          </PortalProvider>
+        </View>
+        {overlay}
+      </IsSheetOpenContext>
     </SheetContext>
   );
 }

@@ -13,3 +13,9 @@ export function useSheetHost(): SheetHost {
   if (host === null) throw new Error('Sheet requires a SheetProvider');
   return host;
 }
+
+export const IsSheetOpenContext = createContext(false);
+
+export function useIsSheetOpen(): boolean {
+  return useContext(IsSheetOpenContext);
+}

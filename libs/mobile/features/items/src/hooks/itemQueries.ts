@@ -85,15 +85,13 @@ export function useListDiscardedIdsMutation(): UseMutationResult<string[], Error
   return useMutation({ mutationFn: () => listDiscardedIds(database) });
 }
 
-/** Reads once, on demand, every id of a list, including the pages that are not loaded. */
-export function useListItemIdsMutation(): UseMutationResult<string[], Error, ItemScope> {
-  const { database } = useServices();
-  return useMutation({
-    mutationFn: (scope) =>
-      'search' in scope
-        ? listMatchingItemIds(database, scope.search)
-        : listChildIds(database, scope.parentId),
-  });
+/** Every id of a list, including the pages that are not loaded. */
+export function useItemIdsQuery(scope: ItemScope): UseQueryResult<string[]> {
+  return useArchiveQuery(['itemIds', scope], (database) =>
+    'search' in scope
+      ? listMatchingItemIds(database, scope.search)
+      : listChildIds(database, scope.parentId),
+  );
 }
 
 /** Reads once, on demand, so a confirmation keeps its text while the items are being removed. */

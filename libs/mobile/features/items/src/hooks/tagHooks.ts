@@ -17,10 +17,15 @@ export function useTagsOfItemsQuery(itemIds: readonly string[]): UseQueryResult<
   );
 }
 
-export function useAddTagMutation(): TagMutation<{ itemIds: readonly string[]; tagName: string }> {
+export function useAddTagsMutation(): TagMutation<{
+  itemIds: readonly string[];
+  tagNames: readonly string[];
+}> {
   const services = useServices();
   return useMutation({
-    mutationFn: ({ itemIds, tagName }) => addTagToItems(services, itemIds, tagName),
+    mutationFn: async ({ itemIds, tagNames }) => {
+      for (const tagName of tagNames) await addTagToItems(services, itemIds, tagName);
+    },
   });
 }
 

@@ -14,11 +14,11 @@ import type { TabStackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<TabStackRoutes>();
 
-export interface TabStackProps {
+export interface TabStackNavigatorProps {
   firstRoute: keyof TabStackRoutes;
 }
 
-export function TabStack({ firstRoute }: TabStackProps): React.JSX.Element {
+export function TabStackNavigator({ firstRoute }: TabStackNavigatorProps): React.JSX.Element {
   return (
     <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeScreen} />

@@ -9,7 +9,7 @@ import { useStartCapture } from '../capture/useStartCapture';
 import { useShowSnackbar } from '../snackbar/snackbarHooks';
 
 /** Returns a function that opens the camera for `container`, or says why nothing fits inside. */
-export function useAddInside(container: LocatedItem): () => void {
+export function useAddChild(container: LocatedItem): () => void {
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
   const startCapture = useStartCapture();
