@@ -1,8 +1,19 @@
 import { resolveImagePath, type SyncStore } from '@snipstow/core';
 import { listImagePaths, type ItemImages, type ItemRecord } from '@snipstow/domain';
 import { updateItem } from '@snipstow/feature-items';
-import { runSync, type RunServices } from '@snipstow/feature-sync';
-import { createTestServices, grantPremium, type TestServices } from '../testing';
+import {
+  createSyncEngine,
+  runSync,
+  type RunServices,
+  type SyncEngine,
+} from '@snipstow/feature-sync';
+import type { FakeSyncMode } from '../fakeSyncStore';
+import {
+  createTestServices,
+  grantPremium,
+  insertItemWithImages,
+  type TestServices,
+} from '../testing';
 import { createImages } from './simulation/deviceStorage';
 
 /** Two phones on one cloud account, each with its own clock and database. */
@@ -54,4 +65,32 @@ export function runDuringNextCall(
 export function activateSync(services: TestServices): void {
   grantPremium(services);
   services.settingsStore.setState({ isSyncEnabled: true });
+}
+
+interface StartedEngine {
+  engine: SyncEngine;
+  services: TestServices;
+  otherDevice: TestServices;
+  item: ItemRecord;
+  getState: SyncEngine['stateStore']['getState'];
+  syncInMode: (mode: FakeSyncMode) => Promise<void>;
+}
+
+/** Needs Jest's fake timers. The engine has synced one item, and the store's call log is empty. */
+export async function startEngine(): Promise<StartedEngine> {
+  const [services, otherDevice] = await createDevicePair();
+  const item = await insertItemWithImages(services);
+  activateSync(services);
+  const engine = createSyncEngine(services);
+  engine.startListening();
+  await jest.advanceTimersByTimeAsync(0);
+  services.syncStore.calls.length = 0;
+
+  async function syncInMode(mode: FakeSyncMode): Promise<void> {
+    services.syncStore.setMode(mode);
+    engine.requestSync();
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  return { engine, services, otherDevice, item, syncInMode, getState: engine.stateStore.getState };
 }

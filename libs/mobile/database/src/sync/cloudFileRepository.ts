@@ -1,9 +1,14 @@
 import type { SqlExecutor } from '@snipstow/core';
 import { JSON_LIST, selectValues } from '../sql';
 
+export interface CloudFile {
+  imagePath: string;
+  itemId: string;
+}
+
 export async function insertCloudFiles(
   executor: SqlExecutor,
-  files: readonly { imagePath: string; itemId: string }[],
+  files: readonly CloudFile[],
 ): Promise<void> {
   await executor.execute(
     `INSERT OR IGNORE INTO cloud_files (image_path, item_id)
@@ -12,8 +17,13 @@ export async function insertCloudFiles(
   );
 }
 
-export async function deleteCloudFile(executor: SqlExecutor, imagePath: string): Promise<void> {
-  await executor.execute('DELETE FROM cloud_files WHERE image_path = ?', [imagePath]);
+export async function deleteCloudFiles(
+  executor: SqlExecutor,
+  imagePaths: readonly string[],
+): Promise<void> {
+  await executor.execute(`DELETE FROM cloud_files WHERE image_path IN ${JSON_LIST}`, [
+    JSON.stringify(imagePaths),
+  ]);
 }
 
 /** Returns those of `imagePaths` that this device uploaded or downloaded. */

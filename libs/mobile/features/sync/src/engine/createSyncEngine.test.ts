@@ -1,28 +1,16 @@
 import { countActiveItems, findItem } from '@snipstow/database';
-import {
-  eraseFakeAccount,
-  getFakeAccount,
-  putFakeRecord,
-  RETRY_AFTER_MS,
-  type FakeSyncMode,
-} from '@snipstow/dev/fakeSyncStore';
+import { getFakeAccount, putFakeRecord, RETRY_AFTER_MS } from '@snipstow/dev/fakeSyncStore';
 import {
   activateSync,
-  createDevicePair,
   listCalledMethods,
   runDuringNextCall,
+  startEngine,
   syncDevices,
 } from '@snipstow/dev/sync/syncTesting';
-import {
-  insertItem,
-  insertItemWithImages,
-  relaunchServices,
-  type TestServices,
-} from '@snipstow/dev/testing';
-import { listImagePaths } from '@snipstow/domain';
+import { insertItem, insertItemWithImages, type TestServices } from '@snipstow/dev/testing';
 import { deleteItems, updateItem } from '@snipstow/feature-items';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { createSyncEngine, type SyncEngine } from './createSyncEngine';
+import type { SyncEngine } from './createSyncEngine';
 
 const TRIGGERS: [string, (services: TestServices, engine: SyncEngine) => unknown][] = [
   ['a local change', (services) => insertItem(services)],
@@ -41,31 +29,8 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-function advanceTimers(durationMs = 0) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
-
 function countRuns(services: TestServices) {
   return listCalledMethods(services).filter((method) => method === 'signedIn').length;
-}
-
-/** The engine has synced one item, and the store's call log is empty. */
-async function startEngine() {
-  const [services, otherDevice] = await createDevicePair();
-  const item = await insertItemWithImages(services);
-  activateSync(services);
-  const engine = createSyncEngine(services);
-  engine.startListening();
-  await advanceTimers();
-  services.syncStore.calls.length = 0;
-
-  async function syncInMode(mode: FakeSyncMode) {
-    services.syncStore.setMode(mode);
-    engine.requestSync();
-    await advanceTimers();
-  }
-
-  return { services, otherDevice, item, engine, syncInMode, getState: engine.stateStore.getState };
 }
 
 describe('scheduling', () => {
@@ -79,7 +44,7 @@ describe('scheduling', () => {
     const { services, engine } = await startEngine();
 
     await fireTrigger(services, engine);
-    await advanceTimers(millisecondsInDay);
+    await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
     expect(countRuns(services)).toBe(1);
   });
@@ -90,7 +55,7 @@ describe('scheduling', () => {
     await syncDevices(otherDevice);
 
     await syncInMode('succeed');
-    await advanceTimers(millisecondsInDay);
+    await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
     expect(countRuns(services)).toBe(1);
   });
@@ -100,7 +65,7 @@ describe('scheduling', () => {
     await syncInMode('hang');
 
     engine.requestSync();
-    await advanceTimers(10_000);
+    await jest.advanceTimersByTimeAsync(10_000);
 
     expect(countRuns(services)).toBe(1);
   });
@@ -110,7 +75,7 @@ describe('scheduling', () => {
     runDuringNextCall(services, 'push', () => updateItem(services, item.id, { name: 'Second' }));
 
     await updateItem(services, item.id, { name: 'First' });
-    await advanceTimers(millisecondsInHour);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour);
 
     expect(countRuns(services)).toBe(2);
     expect(getState().pendingChanges).toBe(0);
@@ -125,7 +90,7 @@ describe('timeouts', () => {
     const { syncInMode, getState } = await startEngine();
     await syncInMode('hang');
 
-    await advanceTimers(durationMs);
+    await jest.advanceTimersByTimeAsync(durationMs);
 
     expect(getState().status).toBe(status);
   });
@@ -138,7 +103,7 @@ describe('timeouts', () => {
     });
 
     await insertItemWithImages(services);
-    await advanceTimers(60_000);
+    await jest.advanceTimersByTimeAsync(60_000);
 
     expect(getState()).toMatchObject({ status: 'idle', pendingChanges: 0 });
   });
@@ -149,7 +114,7 @@ describe('timeouts', () => {
     await syncInMode('hangAfterWrite');
     services.syncStore.setMode('succeed');
 
-    await advanceTimers(60_000);
+    await jest.advanceTimersByTimeAsync(60_000);
 
     expect(listCalledMethods(services).filter((method) => method === 'push')).toHaveLength(2);
     expect(getState()).toMatchObject({ status: 'idle', pendingChanges: 0 });
@@ -176,7 +141,7 @@ describe('retries', () => {
     await syncInMode('rateLimited');
 
     await fireTrigger(services, engine);
-    await advanceTimers(RETRY_AFTER_MS - 1);
+    await jest.advanceTimersByTimeAsync(RETRY_AFTER_MS - 1);
 
     expect(countRuns(services)).toBe(1);
   });
@@ -186,16 +151,26 @@ describe('retries', () => {
     await syncInMode('rateLimited');
     services.syncStore.setMode('succeed');
 
-    await advanceTimers(RETRY_AFTER_MS + 1);
+    await jest.advanceTimersByTimeAsync(RETRY_AFTER_MS + 1);
 
     expect(getState().status).toBe('idle');
+  });
+
+  it('clears the previous failure once an upload starts', async () => {
+    const { services, syncInMode, getState } = await startEngine();
+    await insertItem(services);
+    await syncInMode('signedOut');
+
+    await syncInMode('hangAfterWrite');
+
+    expect(getState()).toMatchObject({ status: 'syncing', failure: null });
   });
 
   it('does not retry while signed out', async () => {
     const { services, syncInMode } = await startEngine();
     await syncInMode('signedOut');
 
-    await advanceTimers(millisecondsInDay);
+    await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
     expect(countRuns(services)).toBe(1);
   });
@@ -205,7 +180,7 @@ describe('retries', () => {
     putFakeRecord(getFakeAccount(services.cloud), 'future', { formatVersion: 2 });
 
     await syncInMode('succeed');
-    await advanceTimers(millisecondsInDay);
+    await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
     expect(getState()).toMatchObject({ status: 'error', failure: 'newerFormat' });
     expect(countRuns(services)).toBe(1);
@@ -221,7 +196,7 @@ describe.each<[string, (services: TestServices) => void]>([
     deactivateSync(services);
 
     await fireTrigger(services, engine);
-    await advanceTimers(millisecondsInDay);
+    await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
     expect(services.syncStore.calls).toEqual([]);
   });
@@ -231,7 +206,7 @@ describe.each<[string, (services: TestServices) => void]>([
     runDuringNextCall(services, 'pull', () => deactivateSync(services));
 
     await insertItem(services);
-    await advanceTimers(millisecondsInDay);
+    await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
     expect(listCalledMethods(services)).toEqual(['signedIn', 'getAccountId', 'pull']);
     expect(getState()).toMatchObject({ status: 'off', failure: null });
@@ -244,96 +219,11 @@ describe.each<[string, (services: TestServices) => void]>([
     await deleteItems(services, [item.id], 'includeChildren');
 
     activateSync(services);
-    await advanceTimers();
+    await jest.advanceTimersByTimeAsync(0);
     await syncDevices(otherDevice);
 
     expect(await findItem(otherDevice.database, item.id)).toMatchObject({
       deletedAt: services.clock.getTime(),
     });
-  });
-});
-
-describe('rule 13: a changed account', () => {
-  async function changeAccount() {
-    const context = await startEngine();
-    context.services.syncStore.setAccountId('second');
-    await updateItem(context.services, context.item.id, { name: 'Crate' });
-    await context.syncInMode('succeed');
-    return { ...context, account: getFakeAccount(context.services.cloud, 'second') };
-  }
-
-  it('pauses sync before any pull or upload', async () => {
-    const { services, getState } = await changeAccount();
-
-    expect(getState().failure).toBe('accountChanged');
-    expect(listCalledMethods(services)).toEqual(['signedIn', 'getAccountId']);
-  });
-
-  it('receives every item and image after approval', async () => {
-    const { engine, item, account } = await changeAccount();
-
-    await engine.approveUpload();
-    await advanceTimers();
-
-    expect(Object.keys(account.entriesById)).toEqual([item.id]);
-    expect(Object.keys(account.files)).toEqual(listImagePaths(item));
-  });
-
-  it('asks again if the account changes once more before the approval', async () => {
-    const { services, engine, getState } = await changeAccount();
-    services.syncStore.setAccountId('third');
-
-    await engine.approveUpload();
-    await advanceTimers();
-
-    expect(getState().failure).toBe('accountChanged');
-  });
-});
-
-describe('erased cloud data', () => {
-  async function eraseCloud() {
-    const context = await startEngine();
-    const account = getFakeAccount(context.services.cloud);
-    eraseFakeAccount(account);
-    await context.syncInMode('succeed');
-    return { ...context, account };
-  }
-
-  it('turns sync off and asks', async () => {
-    const { services, getState } = await eraseCloud();
-
-    expect(services.settingsStore.getState().isSyncEnabled).toBe(false);
-    expect(getState()).toMatchObject({ status: 'off', isCloudErased: true });
-  });
-
-  it('still asks after a relaunch', async () => {
-    const { services } = await eraseCloud();
-    const engine = createSyncEngine(relaunchServices(services));
-
-    engine.startListening();
-    await advanceTimers();
-
-    expect(engine.stateStore.getState().isCloudErased).toBe(true);
-  });
-
-  it('is uploaded again after approval', async () => {
-    const { engine, item, account } = await eraseCloud();
-
-    await engine.approveUpload();
-    await advanceTimers();
-
-    expect(account.entriesById[item.id]?.record).toMatchObject({ editId: item.editId });
-    expect(Object.keys(account.files)).toHaveLength(2);
-  });
-
-  it('asks again when the user declines and later turns sync on', async () => {
-    const { services, engine, account, getState } = await eraseCloud();
-    await engine.declineUpload();
-
-    activateSync(services);
-    await advanceTimers();
-
-    expect(getState().isCloudErased).toBe(true);
-    expect(account.entriesById).toEqual({});
   });
 });

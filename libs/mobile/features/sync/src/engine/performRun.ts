@@ -32,7 +32,7 @@ export async function publishSummary(
 }
 
 /** The user erased the cloud data on purpose, so nothing may be uploaded again without consent. */
-async function runSyncUnlessErased(services: EngineServices, run: SyncRun): Promise<void> {
+async function runSyncAndHandleErasure(services: EngineServices, run: SyncRun): Promise<void> {
   try {
     await runSync(run);
   } catch (error) {
@@ -60,10 +60,10 @@ export async function performRun(
 
   publishState({ status: 'syncing' });
   try {
-    await runSyncUnlessErased(services, {
+    await runSyncAndHandleErasure(services, {
       services,
       signal,
-      onProgress: (progress) => publishState({ progress }),
+      onProgress: (progress) => publishState({ progress, failure: null }),
     });
   } catch (error) {
     services.logger.logError('Sync run failed', error);

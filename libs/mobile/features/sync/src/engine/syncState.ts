@@ -26,7 +26,7 @@ interface SyncSummary {
 
 export interface SyncState extends SyncSummary {
   status: 'off' | 'idle' | 'syncing' | 'offline' | 'error';
-  /** Why the last run failed. It stays during the next run. */
+  /** Why the last run failed. It stays until the next run makes progress. */
   failure: SyncFailure | null;
   progress: SyncProgress | null;
 }

@@ -1,6 +1,7 @@
 import { resolveImagePath } from '@snipstow/core';
-import { insertCloudFiles } from '@snipstow/database';
+import { insertCloudFiles, type CloudFile } from '@snipstow/database';
 import { listImagePaths, type ItemRecord } from '@snipstow/domain';
+import { runTransfers } from './batches';
 import { callStore } from './callStore';
 import type { SyncRun } from './syncRun';
 
@@ -13,22 +14,39 @@ export function hasLocalImage({ services }: SyncRun, imagePath: string): Promise
   return services.fileStore.hasPath(resolveImagePath(services.fileStore, imagePath));
 }
 
-export async function uploadImage(run: SyncRun, itemId: string, imagePath: string): Promise<void> {
-  const sourcePath = resolveImagePath(run.services.fileStore, imagePath);
-  await callStore(run, (store, options) => store.putFile(imagePath, sourcePath, options));
-  await insertCloudFiles(run.services.database, [{ imagePath, itemId }]);
+export interface ImageClient {
+  uploadImage: (file: CloudFile) => Promise<void>;
+  /** Resolves false if the cloud has no such file. */
+  downloadImage: (file: CloudFile) => Promise<boolean>;
 }
 
-/** Resolves false if the cloud has no such file. */
-export async function downloadImage(
+/** Records the transferred files with one statement, also after a failure. */
+export async function runImageTransfers<Value>(
   run: SyncRun,
-  itemId: string,
-  imagePath: string,
-): Promise<boolean> {
-  const outputPath = resolveImagePath(run.services.fileStore, imagePath);
-  const isFound = await callStore(run, (store, options) =>
-    store.getFile(imagePath, outputPath, options),
-  );
-  if (isFound) await insertCloudFiles(run.services.database, [{ imagePath, itemId }]);
-  return isFound;
+  values: readonly Value[],
+  transferImages: (value: Value, client: ImageClient) => Promise<void>,
+): Promise<void> {
+  const { database, fileStore } = run.services;
+  const transferredFiles: CloudFile[] = [];
+  const client: ImageClient = {
+    async uploadImage(file) {
+      const sourcePath = resolveImagePath(fileStore, file.imagePath);
+      await callStore(run, (store, options) => store.putFile(file.imagePath, sourcePath, options));
+      transferredFiles.push(file);
+    },
+    async downloadImage(file) {
+      const outputPath = resolveImagePath(fileStore, file.imagePath);
+      const isFound = await callStore(run, (store, options) =>
+        store.getFile(file.imagePath, outputPath, options),
+      );
+      if (isFound) transferredFiles.push(file);
+      return isFound;
+    },
+  };
+
+  try {
+    await runTransfers(values, (value) => transferImages(value, client));
+  } finally {
+    if (transferredFiles.length > 0) await insertCloudFiles(database, transferredFiles);
+  }
 }

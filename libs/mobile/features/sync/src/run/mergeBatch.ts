@@ -7,8 +7,12 @@ import {
   mergeItemRecords,
   type VersionChange,
 } from '@snipstow/feature-items';
-import { runTransfers } from './batches';
-import { downloadImage, hasLocalImage, listLiveImagePaths } from './imageTransfers';
+import {
+  hasLocalImage,
+  listLiveImagePaths,
+  runImageTransfers,
+  type ImageClient,
+} from './imageTransfers';
 import type { ProgressCounter, SyncRun } from './syncRun';
 
 interface PulledBatch {
@@ -89,9 +93,13 @@ export async function mergeBatch(
     );
   }
 
-  async function downloadImages({ record, missingPaths }: Candidate): Promise<void> {
+  async function downloadImages(
+    { record, missingPaths }: Candidate,
+    client: ImageClient,
+  ): Promise<void> {
     for (const imagePath of missingPaths) {
-      if (!(await downloadImage(run, record.id, imagePath))) unavailablePaths.add(imagePath);
+      const isFound = await client.downloadImage({ imagePath, itemId: record.id });
+      if (!isFound) unavailablePaths.add(imagePath);
     }
     progress.completeItem();
   }
@@ -99,7 +107,7 @@ export async function mergeBatch(
   let attempt = await runAttempt();
   while ('downloads' in attempt) {
     progress.addToTotal(attempt.downloads.length);
-    await runTransfers(attempt.downloads, downloadImages);
+    await runImageTransfers(run, attempt.downloads, downloadImages);
     attempt = await runAttempt();
   }
   if (attempt.changes.length > 0) events.emit('itemsChanged', { source: 'remote' });

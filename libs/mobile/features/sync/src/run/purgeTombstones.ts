@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@snipstow/core';
 import {
-  deleteCloudFile,
+  deleteCloudFiles,
   insertCloudFiles,
   listPurgedImagePaths,
   listUnpurgedTombstones,
@@ -45,9 +45,9 @@ export async function purgeTombstones({ services }: SyncRun): Promise<void> {
 export async function deletePurgedImages(run: SyncRun): Promise<void> {
   const { database } = run.services;
   for (const imagePaths of splitIntoBatches(await listPurgedImagePaths(database))) {
-    await runTransfers(imagePaths, async (imagePath) => {
-      await callStore(run, (store, options) => store.deleteFile(imagePath, options));
-      await deleteCloudFile(database, imagePath);
-    });
+    await runTransfers(imagePaths, (imagePath) =>
+      callStore(run, (store, options) => store.deleteFile(imagePath, options)),
+    );
+    await deleteCloudFiles(database, imagePaths);
   }
 }

@@ -1,20 +1,26 @@
 import { findUploadedPaths } from '@snipstow/database';
 import type { ItemRecord } from '@snipstow/domain';
 import { clearImagePaths } from '@snipstow/feature-items';
-import { runTransfers } from './batches';
-import { downloadImage, hasLocalImage, listLiveImagePaths, uploadImage } from './imageTransfers';
+import {
+  hasLocalImage,
+  listLiveImagePaths,
+  runImageTransfers,
+  type ImageClient,
+} from './imageTransfers';
 import type { ProgressCounter, SyncRun } from './syncRun';
 
 async function uploadItemImages(
   run: SyncRun,
+  client: ImageClient,
   item: ItemRecord,
   uploadedPaths: ReadonlySet<string>,
 ): Promise<void> {
   const missingPaths: string[] = [];
   for (const imagePath of listLiveImagePaths(item)) {
+    const file = { imagePath, itemId: item.id };
     if (await hasLocalImage(run, imagePath)) {
-      if (!uploadedPaths.has(imagePath)) await uploadImage(run, item.id, imagePath);
-    } else if (!(await downloadImage(run, item.id, imagePath))) {
+      if (!uploadedPaths.has(imagePath)) await client.uploadImage(file);
+    } else if (!(await client.downloadImage(file))) {
       missingPaths.push(imagePath);
     }
   }
@@ -35,8 +41,8 @@ export async function uploadImages(
 ): Promise<void> {
   const imagePaths = items.flatMap(listLiveImagePaths);
   const uploadedPaths = await findUploadedPaths(run.services.database, imagePaths);
-  await runTransfers(items, async (item) => {
-    await uploadItemImages(run, item, uploadedPaths);
+  await runImageTransfers(run, items, async (item, client) => {
+    await uploadItemImages(run, client, item, uploadedPaths);
     progress.completeItem();
   });
 }
