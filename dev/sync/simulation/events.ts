@@ -78,7 +78,7 @@ async function exportBackup(simulation: Simulation, { storage }: Device): Promis
 }
 
 /** Erasures and account changes push every row again, which would hide faults if they were common. */
-function disruptCloud({ cloud, random }: Simulation, device: Device): void {
+function injectCloudFault({ cloud, random }: Simulation, device: Device): void {
   if (random.getBoolean(0.6)) cloud.expireCursors();
   else if (random.getBoolean(0.5)) cloud.eraseData();
   else setAccountId(device, device.accountId === DEFAULT_ACCOUNT_ID ? 'other' : DEFAULT_ACCOUNT_ID);
@@ -96,5 +96,5 @@ export const EVENTS: { weight: number; run: SimulationEvent }[] = [
   { weight: 2, run: (simulation) => advanceAllClocks(simulation, 29 * millisecondsInDay) },
   { weight: 1, run: exportBackup },
   { weight: 1, run: ({ backup }, { storage }) => restoreBackup(storage, backup) },
-  { weight: 1, run: disruptCloud },
+  { weight: 1, run: injectCloudFault },
 ];

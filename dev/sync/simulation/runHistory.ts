@@ -58,6 +58,8 @@ async function endFaultsAndSync(simulation: Simulation): Promise<void> {
   for (const device of simulation.devices) {
     await completeSuspendedSteps(device.process);
     setAccountId(device, DEFAULT_ACCOUNT_ID);
+    // A clock that is ahead could otherwise start a purge in the last round.
+    device.clock.setTime(simulation.latestTime);
   }
   for (let round = 0; round < FINAL_ROUND_COUNT; round += 1) {
     for (const device of simulation.devices) await syncWithoutFaults(device);
