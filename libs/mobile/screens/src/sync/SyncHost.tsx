@@ -8,8 +8,8 @@ import { useProviderName } from './useProviderName';
 export function SyncHost({ children }: PropsWithChildren): React.JSX.Element {
   return (
     <SyncProvider>
-      {children}
       <PromptNotice />
+      {children}
     </SyncProvider>
   );
 }

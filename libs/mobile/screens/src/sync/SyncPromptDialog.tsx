@@ -1,6 +1,8 @@
 import { useSyncCommandMutation, type SyncPrompt } from '@snipstow/feature-sync';
 import { ConfirmationDialog } from '@snipstow/ui';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUiStores } from '../app/uiStores';
 import { useProviderName } from './useProviderName';
 
 export interface SyncPromptDialogProps {
@@ -12,6 +14,10 @@ export function SyncPromptDialog({ prompt, onClose }: SyncPromptDialogProps): Re
   const { t } = useTranslation();
   const provider = useProviderName();
   const { mutate: runCommand } = useSyncCommandMutation();
+  const { snackbarStore } = useUiStores();
+
+  // The dialog replaces the notice that points to it.
+  useEffect(() => snackbarStore.getState().dismissSnackbar(), [snackbarStore]);
 
   return (
     <ConfirmationDialog

@@ -49,7 +49,7 @@ export const sync = {
   notNow: 'Not now',
   prompts: {
     accountChanged: {
-      notice: 'Your {{provider}} account changed. Sync is paused until you choose in Settings.',
+      notice: 'Your {{provider}} account changed. Check sync in Settings.',
       title: 'Sync with this account?',
       message:
         'This phone now uses a different {{provider}} account. Syncing uploads all your items and photos to it, and adds any it already has to this phone.',
@@ -57,7 +57,7 @@ export const sync = {
       decline: 'Turn sync off',
     },
     cloudDataErased: {
-      notice: 'Your copy in {{provider}} was erased, so sync is off. Choose in Settings.',
+      notice: 'Your copy in {{provider}} was erased. Check sync in Settings.',
       title: 'Upload your archive again?',
       message:
         "Snipstow's data was erased from {{provider}}, so sync turned off. All your items and photos are still on this phone.",
@@ -68,7 +68,7 @@ export const sync = {
   skipped: {
     title_one: '{{count, number}} change was skipped',
     title_other: '{{count, number}} changes were skipped',
-    hint: 'The rest still syncs',
+    hint: 'See which, and why',
     message:
       "These changes from another phone couldn't be used here. To send one again, edit the item on that phone, and replace its photo if it's missing.",
     unknownItem: 'Unknown item',
