@@ -21,10 +21,10 @@ export async function renderCamera(services: TestServices): Promise<User> {
   return user;
 }
 
-export async function renderBatchCamera(services: TestServices, shotCount: number): Promise<User> {
+export async function renderBatchCamera(services: TestServices, photoCount: number): Promise<User> {
   const user = await renderCamera(services);
   await pressControl(user, 'Many items', 'radio');
-  for (let index = 0; index < shotCount; index += 1) await pressControl(user, 'Take photo');
+  for (let index = 0; index < photoCount; index += 1) await pressControl(user, 'Take photo');
   return user;
 }
 

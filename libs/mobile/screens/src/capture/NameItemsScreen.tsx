@@ -32,7 +32,7 @@ export function NameItemsScreen({
   const { haptics } = useServices();
   const returnToContainer = useReturnToContainer();
   // The picture, the field and the buttons all fit above the keyboard.
-  const pictureSize = useIsShortScreen() ? 112 : 200;
+  const imageSize = useIsShortScreen() ? 112 : 200;
   const pass = useNamingPass();
   const leaveConfirmation = useLeaveConfirmation(pass.hasUnsavedInput);
   const { entries, index } = pass;
@@ -92,7 +92,7 @@ export function NameItemsScreen({
         }
       >
         <Card>
-          <EntryImage entry={entry} size={pictureSize} />
+          <EntryImage entry={entry} size={imageSize} />
         </Card>
         <TextField
           label={t('items.form.name')}

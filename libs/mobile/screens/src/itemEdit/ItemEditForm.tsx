@@ -57,7 +57,7 @@ export function ItemEditForm({ item }: ItemEditFormProps): React.JSX.Element {
       </View>
       {isCameraOpen && (
         <ReplacementCamera
-          onShot={imageEditor.replacePhoto}
+          onCapture={imageEditor.replacePhoto}
           onLibraryPress={pickPhoto}
           onClose={() => setIsCameraOpen(false)}
         />

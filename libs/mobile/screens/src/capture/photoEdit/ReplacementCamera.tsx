@@ -8,25 +8,25 @@ import { CameraProblemView } from '../camera/CameraProblemView';
 import { useCamera } from '../camera/useCamera';
 
 export interface ReplacementCameraProps {
-  onShot: (getPhotos: PhotoSource) => void;
+  onCapture: (getPhotos: PhotoSource) => void;
   onLibraryPress: () => void;
   onClose: () => void;
 }
 
 /** Covers the item form, which stays mounted with its input. It closes after one shot. */
 export function ReplacementCamera({
-  onShot,
+  onCapture,
   onLibraryPress,
   onClose,
 }: ReplacementCameraProps): React.JSX.Element {
   const camera = useCamera();
-  const hasShotRef = useRef(false);
+  const hasCapturedRef = useRef(false);
   useBackHandler(true, onClose);
 
   function takePhoto(): void {
-    if (hasShotRef.current) return;
-    hasShotRef.current = true;
-    onShot(() => camera.takePhoto().finally(onClose));
+    if (hasCapturedRef.current) return;
+    hasCapturedRef.current = true;
+    onCapture(() => camera.takePhoto().finally(onClose));
   }
 
   return (

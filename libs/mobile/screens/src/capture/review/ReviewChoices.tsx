@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceCard } from './ChoiceCard';
-import { ChoicePicture } from './ChoicePicture';
+import { ChoiceImage } from './ChoiceImage';
 
 export type ReviewChoice = ThumbnailStyle | 'subjects';
 
@@ -17,7 +17,7 @@ interface ChoiceOption {
 
 const MAX_PREVIEWED_SUBJECT_COUNT = 4;
 
-const PICTURE_SIZES = {
+const IMAGE_SIZES = {
   regular: { tallScreen: 128, shortScreen: 72 },
   narrow: { tallScreen: 80, shortScreen: 56 },
   stacked: { tallScreen: 72, shortScreen: 56 },
@@ -67,7 +67,7 @@ export function ReviewChoices({
   const options = listOptions(t, review);
   const sideBySideLayout = options.length > 2 ? 'narrow' : 'regular';
   const layout = isLargeText ? 'stacked' : sideBySideLayout;
-  const size = PICTURE_SIZES[layout][isShortScreen ? 'shortScreen' : 'tallScreen'];
+  const size = IMAGE_SIZES[layout][isShortScreen ? 'shortScreen' : 'tallScreen'];
 
   return (
     <View role="radiogroup" style={isLargeText ? styles.column : styles.row}>
@@ -82,7 +82,7 @@ export function ReviewChoices({
           onPress={() => onSelect(choice)}
         >
           <View style={layout === 'narrow' && styles.belowSelectionMark}>
-            <ChoicePicture thumbPaths={review && thumbPaths} size={size} />
+            <ChoiceImage thumbPaths={review && thumbPaths} size={size} />
           </View>
           <Text
             variant="label"

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemImage } from '../../components/ItemImage';
 
-export interface ChoicePictureProps {
+export interface ChoiceImageProps {
   /** Undefined while loading, and empty for an unavailable choice. Several are drawn as tiles. */
   thumbPaths: readonly string[] | undefined;
   size: number;
 }
 
-export function ChoicePicture({ thumbPaths, size }: ChoicePictureProps): React.JSX.Element {
+export function ChoiceImage({ thumbPaths, size }: ChoiceImageProps): React.JSX.Element {
   const { colors } = useTheme();
 
   function renderContent(): ReactNode {
@@ -25,11 +25,11 @@ export function ChoicePicture({ thumbPaths, size }: ChoicePictureProps): React.J
     ));
   }
 
-  return <View style={[styles.picture, { width: size, height: size }]}>{renderContent()}</View>;
+  return <View style={[styles.image, { width: size, height: size }]}>{renderContent()}</View>;
 }
 
 const styles = StyleSheet.create({
-  picture: {
+  image: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
