@@ -82,6 +82,15 @@ describe('restoreDiscardedItems', () => {
 });
 
 describe('undoDiscard', () => {
+  it('works above the free limit', async () => {
+    await insertManyItems(services, closet, 200);
+    const removal = await discardItem(services, box.id, 'includeChildren');
+
+    await undoDiscard(services, removal);
+
+    expect(await listChildNames(services, drawer.id)).toEqual(['Box']);
+  });
+
   it.each(['includeChildren', 'moveChildrenToParent'])(
     'restores the hierarchy after %s',
     async (childPolicy) => {

@@ -11,19 +11,16 @@ import {
 import type { Removal } from './removeItems';
 import { revertMoveEntries } from './revertMoveEntries';
 
-type RestoreServices = ItemServices & CapacityServices;
+function isDiscardedItem(item: Item): boolean {
+  return item.status === 'discarded' && item.deletedAt === null;
+}
 
 /** Each subtree returns at the top level, then moves to its old parent if that move is valid. */
 async function reactivateItems(
-  services: RestoreServices,
+  services: ItemServices,
   transaction: SqlExecutor,
-  candidateItems: readonly Item[],
-): Promise<number> {
-  const items = candidateItems.filter(
-    (item) => item.status === 'discarded' && item.deletedAt === null,
-  );
-  assertCapacity(await getRemainingItemCount(services, transaction), items.length);
-
+  items: readonly Item[],
+): Promise<void> {
   const itemIds = new Set<string | null>(items.map((item) => item.id));
   const edits = items.map((item): ItemEdit => ({
     item,
@@ -35,24 +32,27 @@ async function reactivateItems(
     .filter((item) => item.parentId !== null && !itemIds.has(item.parentId))
     .map((item) => ({ itemId: item.id, fromParentId: item.parentId, toParentId: null }));
   await revertMoveEntries(services, transaction, rootEntries);
-  return items.length;
 }
 
 /** Restores discarded items with their discarded contents, and returns the restored count. */
 export function restoreDiscardedItems(
-  services: RestoreServices,
+  services: ItemServices & CapacityServices,
   itemIds: readonly string[],
 ): Promise<number> {
-  return runItemTransaction(services, async (transaction) =>
-    reactivateItems(services, transaction, await listSubtreeItems(transaction, itemIds)),
-  );
+  return runItemTransaction(services, async (transaction) => {
+    const items = (await listSubtreeItems(transaction, itemIds)).filter(isDiscardedItem);
+    assertCapacity(await getRemainingItemCount(services, transaction), items.length);
+    await reactivateItems(services, transaction, items);
+    return items.length;
+  });
 }
 
-/** Reverts `discardItem`, including the moves of its children. */
-export function undoDiscard(services: RestoreServices, removal: Removal): Promise<void> {
+/** Reverts `discardItem`, including the moves of its children. The item limit does not apply. */
+export function undoDiscard(services: ItemServices, removal: Removal): Promise<void> {
   return runItemTransaction(services, async (transaction) => {
     const itemIds = removal.items.map((item) => item.id);
-    await reactivateItems(services, transaction, await listItemsByIds(transaction, itemIds));
+    const items = (await listItemsByIds(transaction, itemIds)).filter(isDiscardedItem);
+    await reactivateItems(services, transaction, items);
     await revertMoveEntries(services, transaction, removal.childMoves);
   });
 }
