@@ -55,7 +55,8 @@ export interface Adapters {
 export type ChangeSource = 'local' | 'remote';
 
 interface AppEvents {
-  itemsChanged: (event: { source: ChangeSource }) => void;
+  /** `isLastSeenOnly` is true if no field other than `lastSeenAt` changed. */
+  itemsChanged: (event: { source: ChangeSource; isLastSeenOnly?: boolean }) => void;
 }
 
 /** State that belongs to one app instance, so that one test can run two devices. */

@@ -13,9 +13,10 @@ export interface ItemEdit {
 export async function runItemTransaction<Result>(
   services: ItemServices,
   body: (transaction: SqlExecutor) => Promise<Result>,
+  eventDetails?: { isLastSeenOnly: boolean },
 ): Promise<Result> {
   const result = await services.database.runTransaction(body);
-  services.events.emit('itemsChanged', { source: 'local' });
+  services.events.emit('itemsChanged', { source: 'local', ...eventDetails });
   return result;
 }
 

@@ -17,6 +17,11 @@ export const PAGE_SIZE = 60;
 
 export type PagedQuery<Row> = UseInfiniteQueryResult<Row[]>;
 
+type ArchiveQueryMeta = {
+  /** The list neither shows nor selects by `lastSeenAt`, so opening an item does not reload it. */
+  ignoresLastSeen?: boolean;
+};
+
 /** Reads from the database, and again whenever items change. `key` must hold every input. */
 export function useArchiveQuery<Data>(
   key: QueryKey,
@@ -37,6 +42,7 @@ function flattenPages<Row>(data: InfiniteData<Row[]>): Row[] {
 export function usePagedArchiveQuery<Row>(
   key: QueryKey,
   readPage: (database: SqlExecutor, page: Page) => Promise<Row[]>,
+  meta?: ArchiveQueryMeta,
 ): PagedQuery<Row> {
   const { database } = useServices();
   return useInfiniteQuery({
@@ -47,5 +53,6 @@ export function usePagedArchiveQuery<Row>(
       lastPage.length < PAGE_SIZE ? undefined : pages.length * PAGE_SIZE,
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,
+    meta,
   });
 }
