@@ -12,7 +12,7 @@ interface SiblingGroup {
   itemCount: number;
 }
 
-/** An active container holds active items, and a discarded one holds those discarded with it. */
+/** An active container holds active items, and a discarded one holds its discarded children. */
 function buildSubtreesTable(rootCondition: string): string {
   // UNION terminates on a cycle, which sync can leave in parent_id.
   return `WITH RECURSIVE subtrees (id, status) AS (

@@ -3,7 +3,7 @@ import type { Item, ItemWithPreview, SortOrder } from '@snipstow/domain';
 import type { Page } from '../page';
 import { JSON_LIST, selectJsonArray, selectJsonRows, selectNumber, selectValues } from '../sql';
 import { ITEM_FIELDS, selectItems } from './itemRows';
-import { SORT_CLAUSES } from './sortClauses';
+import { PICKER_SORT_CLAUSE, SORT_CLAUSES } from './sortClauses';
 
 const PREVIEW_CHILD_COUNT = 3;
 const IS_DISCARDED = "status = 'discarded' AND deleted_at IS NULL";
@@ -63,7 +63,6 @@ export function listParentIds(
   );
 }
 
-/** Containers that hold something come first. */
 export function listChildContainers(
   executor: SqlExecutor,
   parentId: string | null,
@@ -72,7 +71,7 @@ export function listChildContainers(
   return selectItems(
     executor,
     `FROM items WHERE effective_parent_id IS ? AND is_active = 1 AND is_container = 1
-     ORDER BY child_count = 0, sort_name, row_id LIMIT ? OFFSET ?`,
+     ${PICKER_SORT_CLAUSE} LIMIT ? OFFSET ?`,
     [parentId, page.limit, page.offset],
   );
 }

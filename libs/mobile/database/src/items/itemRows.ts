@@ -1,5 +1,6 @@
 import type { SqlExecutor, SqlValue } from '@snipstow/core';
 import type { Item } from '@snipstow/domain';
+import type { Page } from '../page';
 import { selectJsonRows, toJsonBoolean } from '../sql';
 
 /** The arguments of the `json_object` call that builds an `Item`. */
@@ -33,4 +34,15 @@ export function selectItems(
   parameters?: readonly SqlValue[],
 ): Promise<Item[]> {
   return selectJsonRows(executor, `SELECT json_object(${ITEM_FIELDS}) ${clauses}`, parameters);
+}
+
+/** `rowIdQuery` selects `row_id` in order. SQLite sorts and skips ids, and builds only the page. */
+export function selectPageOfItems(
+  executor: SqlExecutor,
+  rowIdQuery: string,
+  parameters: readonly SqlValue[],
+  { limit, offset }: Page,
+): Promise<Item[]> {
+  const clauses = `FROM (${rowIdQuery} LIMIT ? OFFSET ?) CROSS JOIN items USING (row_id)`;
+  return selectItems(executor, clauses, [...parameters, limit, offset]);
 }

@@ -11,8 +11,8 @@ import type { Page } from '../page';
 import { selectJsonArray } from '../sql';
 import { IS_EXPIRED, IS_EXPIRING_SOON, NEEDS_ATTENTION } from './attentionScore';
 import { bindCriteria } from './bindCriteria';
-import { selectItems } from './itemRows';
-import { SORT_CLAUSES } from './sortClauses';
+import { selectPageOfItems } from './itemRows';
+import { PICKER_SORT_CLAUSE, SORT_CLAUSES } from './sortClauses';
 
 interface Statement {
   sql: string;
@@ -27,6 +27,7 @@ const EXPIRY_CONDITIONS = {
   none: 'items.expiry_date IS NULL',
 } satisfies Record<ExpiryFilter, string>;
 
+const FROM_INDEXED_ITEMS = 'FROM item_search CROSS JOIN items ON items.row_id = item_search.rowid';
 const TAGGED_ROW_IDS = '(SELECT item_row_id FROM item_tags WHERE tag_id = ?)';
 
 /** Takes `filters.tagIds` as its parameters. */
@@ -63,8 +64,7 @@ function buildSearchStatement(column: string, { text, filters, sortOrder }: Item
 
   // FTS5 streams in rowid order, so a page needs no sort. Without the unary plus, SQLite would
   // repeat the text query for each item of a tag.
-  const selectMatches = `SELECT ${column}
-    FROM item_search CROSS JOIN items ON items.row_id = item_search.rowid
+  const selectMatches = `SELECT ${column} ${FROM_INDEXED_ITEMS}
     WHERE ${buildFilterCondition('+item_search.rowid', filters)} AND item_search MATCH ?`;
   const anyMatch = `(${buildMatchExpression(text)})`;
   const nameMatch = `name_words : ${anyMatch}`;
@@ -81,11 +81,25 @@ export function listMatchingItems(
   page: Page,
 ): Promise<Item[]> {
   const { sql, sortClause, parameters } = buildSearchStatement('items.row_id', search);
-  // The subquery sorts and skips row ids, so only the items of the page are built.
-  return selectItems(
+  return selectPageOfItems(
     bindCriteria(executor, search),
-    `FROM (${sql} ${sortClause} LIMIT ? OFFSET ?) CROSS JOIN items USING (row_id)`,
-    [...parameters, page.limit, page.offset],
+    `${sql} ${sortClause}`,
+    parameters,
+    page,
+  );
+}
+
+export function listMatchingContainers(
+  executor: SqlExecutor,
+  text: string,
+  page: Page,
+): Promise<Item[]> {
+  return selectPageOfItems(
+    executor,
+    `SELECT items.row_id ${FROM_INDEXED_ITEMS}
+     WHERE items.is_container = 1 AND item_search MATCH ? ${PICKER_SORT_CLAUSE}`,
+    [buildMatchExpression(text)],
+    page,
   );
 }
 

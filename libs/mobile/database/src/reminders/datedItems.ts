@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@snipstow/core';
 import type { AttentionCriteria, ExpiryState, Item } from '@snipstow/domain';
 import { IS_EXPIRED, IS_EXPIRING_SOON } from '../items/attentionScore';
 import { bindCriteria } from '../items/bindCriteria';
-import { selectItems } from '../items/itemRows';
+import { selectItems, selectPageOfItems } from '../items/itemRows';
 import type { Page } from '../page';
 import { JSON_LIST, selectNumber } from '../sql';
 
@@ -48,15 +48,11 @@ export function listDatedItems(
   criteria: AttentionCriteria,
   page: Page,
 ): Promise<Item[]> {
-  // The subquery sorts entries of the expiry index, so only the rows of the page are read.
-  return selectItems(
+  return selectPageOfItems(
     bindCriteria(executor, criteria),
-    `FROM (
-       SELECT items.row_id, ${EXPIRY_STATE} AS state
-       FROM items WHERE ${IS_DATED}
-       ORDER BY state, expiry_date, row_id LIMIT ? OFFSET ?
-     ) CROSS JOIN items USING (row_id) ORDER BY state, expiry_date, row_id`,
-    [page.limit, page.offset],
+    `SELECT row_id FROM items WHERE ${IS_DATED} ORDER BY ${EXPIRY_STATE}, expiry_date, row_id`,
+    [],
+    page,
   );
 }
 

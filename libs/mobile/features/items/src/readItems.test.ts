@@ -1,6 +1,6 @@
 import { insertNestedItems, listChildNames, searchNames } from '@snipstow/dev/itemTesting';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
-import { ALL_ROWS, listChildContainers } from '@snipstow/database';
+import { ALL_ROWS, listChildContainers, listMatchingContainers } from '@snipstow/database';
 import { findItemDetail } from './readItems';
 import { deleteItems, discardItem } from './removeItems';
 import { updateItem } from './updateItem';
@@ -128,6 +128,16 @@ describe('order', () => {
     const containers = await listChildContainers(services.database, null, ALL_ROWS);
 
     expect(containers.map((container) => container.name)).toEqual(['Shed', 'Attic']);
+  });
+
+  it('lists matching containers with children first, then by name', async () => {
+    await insertItem(services, { name: 'Box 10' });
+    await insertItem(services, { name: 'Box cutter', isContainer: false });
+    await insertNestedItems(services, ['Tool box', 'Box 2']);
+
+    const containers = await listMatchingContainers(services.database, 'box', ALL_ROWS);
+
+    expect(containers.map((container) => container.name)).toEqual(['Tool box', 'Box 2', 'Box 10']);
   });
 });
 

@@ -10,6 +10,7 @@ import {
   listDiscardedIds,
   listDiscardedItems,
   listItemsByIds,
+  listMatchingContainers,
   listMatchingItemIds,
 } from '@snipstow/database';
 import type { Item, ItemSearch, ItemWithPreview, LocatedItem, SortOrder } from '@snipstow/domain';
@@ -40,24 +41,30 @@ export function useChildrenQuery(
   parentId: string | null,
   sortOrder: SortOrder,
 ): PagedQuery<ItemWithPreview> {
-  return usePagedArchiveQuery(['children', parentId, sortOrder], (database, page) =>
-    listChildren(database, parentId, sortOrder, page),
+  return usePagedArchiveQuery(
+    ['children', parentId, sortOrder],
+    (database, page) => listChildren(database, parentId, sortOrder, page),
+    { ignoresLastSeen: true },
   );
 }
 
 export function useItemSearchQuery(search: ItemSearch): PagedQuery<LocatedItem> {
-  return usePagedArchiveQuery(['search', search], (database, page) =>
-    searchItems(database, search, page),
+  return usePagedArchiveQuery(
+    ['search', search],
+    (database, page) => searchItems(database, search, page),
+    { ignoresLastSeen: !search.filters.needsAttention },
   );
 }
 
-/** A search scope must set the `containersOnly` filter. */
+/** Of a search scope, only the text applies. */
 export function useContainersQuery(scope: ItemScope): PagedQuery<LocatedItem> {
-  return usePagedArchiveQuery(['containers', scope], async (database, page) =>
-    'search' in scope
-      ? searchItems(database, scope.search, page)
-      : attachPaths(database, await listChildContainers(database, scope.parentId, page)),
-  );
+  return usePagedArchiveQuery(['containers', scope], async (database, page) => {
+    const containers =
+      'search' in scope
+        ? await listMatchingContainers(database, scope.search.text, page)
+        : await listChildContainers(database, scope.parentId, page);
+    return attachPaths(database, containers);
+  });
 }
 
 export function useItemCountQuery(): UseQueryResult<number> {
