@@ -1,8 +1,10 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useSetting } from '@snipstow/core';
 import type { Item } from '@snipstow/domain';
 import type { PagedQuery } from '@snipstow/feature-items';
 import { spacing } from '@snipstow/ui';
-import { useCallback, useRef, type ComponentType, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ComponentType, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { getPagedListProps } from '../components/pagedListProps';
 import { useGridLayout } from './useGridLayout';
@@ -32,6 +34,12 @@ export function ItemGrid<Row extends Item>({
   const listRef = useRef<FlashListRef<Row>>(null);
   const headerHeightRef = useRef(0);
   const scrollOffsetRef = useRef(0);
+  const sortOrder = useSetting('sortOrder');
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [sortOrder]);
 
   const renderTile = useCallback(
     ({ item }: { item: Row }) => (
