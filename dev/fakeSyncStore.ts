@@ -12,6 +12,11 @@ export const DEFAULT_ACCOUNT_ID = 'test-account';
 const DEFAULT_PAGE_SIZE = 200;
 export const RETRY_AFTER_MS = 60_000;
 
+interface FakeEntry {
+  sequence: number;
+  record: unknown;
+}
+
 interface FakeAccount {
   /** Counts erasures. */
   generation: number;
@@ -19,8 +24,9 @@ interface FakeAccount {
   isErased: boolean;
   /** Counts cursor expirations. */
   cursorEpoch: number;
-  lastSequence: number;
-  entriesById: Record<string, { sequence: number; record: unknown }>;
+  /** The record id of each write. A write's sequence is its index plus 1. */
+  writtenIds: string[];
+  entriesById: Record<string, FakeEntry>;
   files: Record<string, Uint8Array>;
 }
 
@@ -71,7 +77,7 @@ export function getFakeAccount(cloud: FakeCloud, accountId = DEFAULT_ACCOUNT_ID)
     generation: 0,
     isErased: false,
     cursorEpoch: 0,
-    lastSequence: 0,
+    writtenIds: [],
     entriesById: {},
     files: {},
   });
@@ -79,8 +85,8 @@ export function getFakeAccount(cloud: FakeCloud, accountId = DEFAULT_ACCOUNT_ID)
 
 /** Stores `record` without merging or validation. */
 export function putFakeRecord(account: FakeAccount, id: string, record: unknown): void {
-  account.lastSequence += 1;
-  account.entriesById[id] = { sequence: account.lastSequence, record };
+  account.writtenIds.push(id);
+  account.entriesById[id] = { sequence: account.writtenIds.length, record };
 }
 
 /** Simulates the user deleting the app's data in the cloud account's settings. */
@@ -95,6 +101,16 @@ export function expireFakeCursors(account: FakeAccount): void {
   account.cursorEpoch += 1;
 }
 
+function listEntriesAfter(account: FakeAccount, sequence: number, maxCount: number): FakeEntry[] {
+  const { entriesById, writtenIds } = account;
+  const entries: FakeEntry[] = [];
+  for (let index = sequence; index < writtenIds.length && entries.length < maxCount; index += 1) {
+    const entry = entriesById[writtenIds[index] ?? ''];
+    if (entry?.sequence === index + 1) entries.push(entry);
+  }
+  return entries;
+}
+
 function readPage(account: FakeAccount, since: string | null, pageSize: number): PullPage {
   const [generation, cursorEpoch, sequence = 0] = since?.split(':').map(Number) ?? [];
   if (since !== null && generation !== account.generation) {
@@ -102,9 +118,7 @@ function readPage(account: FakeAccount, since: string | null, pageSize: number):
   }
   account.isErased = false;
   const startSequence = cursorEpoch === account.cursorEpoch ? sequence : 0;
-  const unreadEntries = Object.values(account.entriesById)
-    .filter((entry) => entry.sequence > startSequence)
-    .sort((first, second) => first.sequence - second.sequence);
+  const unreadEntries = listEntriesAfter(account, startSequence, pageSize + 1);
   const entries = unreadEntries.slice(0, pageSize);
   const endSequence = entries.at(-1)?.sequence ?? startSequence;
   return {

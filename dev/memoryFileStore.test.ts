@@ -36,3 +36,14 @@ it('deletes a directory with its descendants', async () => {
 
   expect(fileStore.listFilePaths('/data')).toEqual(['/data/ab']);
 });
+
+it('keeps a file and its copy separate when both are appended to', async () => {
+  const fileStore = createMemoryFileStore();
+  await fileStore.appendText('/data/original.txt', 'first');
+  await fileStore.copyFile('/data/original.txt', '/data/copy.txt');
+
+  await fileStore.appendText('/data/original.txt', ' A');
+  await fileStore.appendText('/data/copy.txt', ' B');
+
+  expect(await fileStore.readText('/data/original.txt')).toBe('first A');
+});

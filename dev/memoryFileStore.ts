@@ -38,6 +38,25 @@ function countBytes(node: FileNode | null | undefined): number {
   return node?.bytes?.length ?? 0;
 }
 
+// The last array of each buffer. The rest of that buffer belongs to no file.
+const extendableArrays = new WeakSet<Uint8Array>();
+
+/** Doubles a full buffer, so that repeated appends take linear time. */
+function appendBytes(existingBytes: Uint8Array, appendedBytes: Uint8Array): Uint8Array {
+  const byteCount = existingBytes.length + appendedBytes.length;
+  const { buffer } = existingBytes;
+  const reusesBuffer = extendableArrays.delete(existingBytes) && byteCount <= buffer.byteLength;
+  const bytes = new Uint8Array(
+    reusesBuffer ? buffer : new ArrayBuffer(2 * byteCount),
+    0,
+    byteCount,
+  );
+  if (!reusesBuffer) bytes.set(existingBytes);
+  bytes.set(appendedBytes, existingBytes.length);
+  extendableArrays.add(bytes);
+  return bytes;
+}
+
 export function createMemoryFileStore({
   clock = { getTime: () => Date.now() },
   initialNodes = [],
@@ -164,11 +183,7 @@ export function createMemoryFileStore({
 
     async appendText(path, text) {
       const existingBytes = nodes.has(path) ? getFileBytes(path) : new Uint8Array();
-      const appendedBytes = new TextEncoder().encode(text);
-      const bytes = new Uint8Array(existingBytes.length + appendedBytes.length);
-      bytes.set(existingBytes);
-      bytes.set(appendedBytes, existingBytes.length);
-      await writeFileBytes(path, bytes);
+      await writeFileBytes(path, appendBytes(existingBytes, new TextEncoder().encode(text)));
     },
 
     async copyFile(sourcePath, destinationPath) {
