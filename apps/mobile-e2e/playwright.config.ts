@@ -46,6 +46,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'flows', use: REGULAR_PHONE },
+    { name: 'benchmark', testDir: 'benchmark', use: REGULAR_PHONE },
     ...SCREENSHOT_PROJECTS.map((project) => ({
       ...project,
       testDir: 'screenshots',
