@@ -72,6 +72,8 @@ export function createReminderReconciler(services: ReminderServices): () => Prom
 
     if (serializeState(pendingIds) === reconciledStateJson) return;
 
+    // A blocked notification leaves the pending ids as a shown one does, so without the permission
+    // no delivery is recorded. That can repeat a reminder, but never loses one.
     const { overdueIds, upcomingNotifications } =
       permission === 'granted' ? await planNotifications(database, pendingIds, now) : EMPTY_PLAN;
     const plannedIds = [...overdueIds, ...upcomingNotifications.map(({ id }) => id)];

@@ -3,7 +3,7 @@ import { Chip, ChipGroup, spacing, Stepper, Text } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-const QUICK_LEAD_DAYS = [0, 7, 30, MAX_LEAD_DAYS];
+const QUICK_LEAD_DAYS = [0, 7, 14, 30, 60, MAX_LEAD_DAYS];
 
 export interface LeadDaysControlProps {
   leadDays: number;
@@ -51,11 +51,5 @@ export function LeadDaysChoices({ leadDays, onChange }: LeadDaysControlProps): R
 }
 
 const styles = StyleSheet.create({
-  choices: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  choices: { gap: spacing.sm },
 });

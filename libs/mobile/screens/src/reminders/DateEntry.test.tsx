@@ -44,7 +44,7 @@ it('finishes when every item is dated or skipped', async () => {
   await pressButtons(user, 'Skip');
   await pickMonth('April', '2029');
 
-  expect(screen.getByRole('heading', { name: 'No more items to date here' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: "That's everything in here" })).toBeOnTheScreen();
 });
 
 it('removes the last date on Undo, and offers that item again', async () => {

@@ -3,6 +3,7 @@ import { useDateEntry, type DateEntryStep } from '@snipstow/feature-reminders';
 import { Banner, Button, Illustration, SheetContent, Skeleton, Text } from '@snipstow/ui';
 import type { TFunction } from 'i18next';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { QueryBoundary } from '../components/QueryBoundary';
@@ -36,7 +37,7 @@ export function DateEntry({ containerId, onClose }: DateEntryProps): React.JSX.E
       {lastStep !== undefined && (
         <Banner
           tone="neutral"
-          icon={CalendarCheck}
+          icon={lastStep.expiryDate === null ? SkipForward : CalendarCheck}
           message={describeStep(t, lastStep)}
           action={{ label: t('common.undo'), onPress: undoLastStep }}
         />

@@ -1,9 +1,12 @@
 import type { Item } from '@snipstow/domain';
-import { spacing, Text, TextButton, useIsShortScreen } from '@snipstow/ui';
+import { spacing, Text, TextButton, useIsLargeText, useIsShortScreen } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemImage } from '../components/ItemImage';
 import { getItemName } from '../format/itemText';
+
+// The name shares its line with the picture and a button.
+const NAME_MAX_FONT_SCALE = 1.5;
 
 export interface DateEntryHeaderProps {
   item: Item;
@@ -17,13 +20,20 @@ export function DateEntryHeader({
   onSkip,
 }: DateEntryHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
-  const imageSize = useIsShortScreen() ? 56 : 96;
+  const isLargeText = useIsLargeText();
+  const imageSize = useIsShortScreen() || isLargeText ? 56 : 96;
 
   return (
     <View style={styles.header}>
       <ItemImage thumbPath={item.thumbPath} size={imageSize} />
       <View style={styles.text}>
-        <Text role="heading" variant="heading" numberOfLines={2} aria-live="polite">
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}
+          numberOfLines={2}
+          aria-live="polite"
+        >
           {getItemName(t, item)}
         </Text>
         <Text variant="label" color="secondaryText">

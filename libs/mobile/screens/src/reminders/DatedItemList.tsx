@@ -1,9 +1,11 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useToday } from '@snipstow/core';
 import { getExpiryState, type LocatedItem } from '@snipstow/domain';
 import type { PagedQuery } from '@snipstow/feature-items';
 import { useExpiryCountsQuery } from '@snipstow/feature-reminders';
 import { ListGroup, SectionHeader, spacing } from '@snipstow/ui';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPagedListProps } from '../components/pagedListProps';
@@ -19,6 +21,9 @@ export function DatedItemList({ query, header }: DatedItemListProps): React.JSX.
   const { t } = useTranslation();
   const today = useToday();
   const { data: counts } = useExpiryCountsQuery();
+  const listRef = useRef<FlashListRef<LocatedItem>>(null);
+
+  useScrollToTop(listRef);
 
   function renderRow({ item, index }: ListRenderItemInfo<LocatedItem>): React.JSX.Element | null {
     const state = getExpiryState(item, today);
@@ -47,6 +52,7 @@ export function DatedItemList({ query, header }: DatedItemListProps): React.JSX.
   return (
     <FlashList
       {...getPagedListProps(query)}
+      ref={listRef}
       ListHeaderComponent={header}
       contentContainerStyle={styles.content}
       renderItem={renderRow}

@@ -27,6 +27,7 @@ export function useDateEntryFlow(): DateEntryFlow {
         <DestinationPickerSheet
           isOpen={isPickerOpen}
           purpose="choose"
+          canCreateContainer={false}
           movedItemIds={[]}
           onSelect={openEntry}
           onClose={() => setIsPickerOpen(false)}

@@ -15,7 +15,7 @@ export const reminders = {
     skip: 'Skip',
     saved: '{{name}}: {{date}}',
     skipped: 'Skipped {{name}}',
-    finished: 'No more items to date here',
+    finished: "That's everything in here",
   },
   form: {
     expires: 'Expires',
