@@ -4,7 +4,7 @@ import { deleteItems } from '@snipstow/feature-items';
 import type { Review } from './reviews';
 
 /** Includes the contents that were discarded with a container. */
-export function listDiscardedIds(reviews: readonly Review[]): string[] {
+export function getRoundDiscardIds(reviews: readonly Review[]): string[] {
   return reviews.flatMap((review) =>
     review.action === 'discard' ? review.removal.items.map((item) => item.id) : [],
   );
@@ -26,7 +26,7 @@ export async function deleteRoundDiscards(
   services: Services,
   reviews: readonly Review[],
 ): Promise<number> {
-  const itemIds = await selectStillDiscardedIds(services.database, listDiscardedIds(reviews));
+  const itemIds = await selectStillDiscardedIds(services.database, getRoundDiscardIds(reviews));
   const removal = await deleteItems(services, itemIds, 'moveChildrenToParent');
   return removal.items.length;
 }

@@ -81,7 +81,7 @@ export function SummaryActions({
               onPress: () => deleteDiscards(unconfirmedStep),
             },
             {
-              label: t('organize.removal.keepDiscarded', { count }),
+              label: t('cleanup.deletion.keep', { count }),
               variant: 'secondary',
               onPress: () => closeRound(unconfirmedStep),
             },

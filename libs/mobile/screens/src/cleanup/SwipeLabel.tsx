@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { ACTION_STYLES } from './actionStyles';
-import { ACTION_DIRECTIONS, SWIPE_DISTANCE, type SwipeAction } from './useCardMotion';
+import { ACTION_DIRECTIONS, SWIPE_DISTANCE, type SwipeDecision } from './useCardMotion';
 
 export interface SwipeLabelProps {
-  action: SwipeAction;
+  action: SwipeDecision;
   offsetX: SharedValue<number>;
 }
 

@@ -27,14 +27,14 @@ const MAX_TILT_DEGREES = 16;
 const MOVE_TIMING = { duration: durationsMs.long };
 const FADE_TIMING = { ...MOVE_TIMING, reduceMotion: ReduceMotion.Never };
 
-export type SwipeAction = Extract<CleanupAction, 'keep' | 'discard'>;
+export type SwipeDecision = Extract<CleanupAction, 'keep' | 'discard'>;
 
 export interface CardMotionOptions {
   /** 0 for the top card. */
   stackIndex: number;
   /** The action with which the card is leaving the stack. */
   exitAction: CleanupAction | null;
-  onSwipe: (action: SwipeAction) => void;
+  onSwipe: (action: SwipeDecision) => void;
 }
 
 interface CardMotion {

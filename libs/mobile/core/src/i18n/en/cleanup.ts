@@ -24,5 +24,7 @@ export const cleanup = {
   deletion: {
     title_one: 'Delete the discarded item?',
     title_other: 'Delete {{count, number}} discarded items?',
+    keep_one: 'Keep it in Discarded',
+    keep_other: 'Keep them in Discarded',
   },
 } as const;

@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { listNextRoundCards } from '../cleanupCards';
 import type { Review } from '../reviews';
-import { deleteRoundDiscards, listDiscardedIds, selectStillDiscardedIds } from '../roundDiscards';
+import { deleteRoundDiscards, getRoundDiscardIds, selectStillDiscardedIds } from '../roundDiscards';
 import type { CleanupRound } from './useCleanupRound';
 
 export interface RoundOutcome {
@@ -35,7 +35,7 @@ export function useRoundOutcomeQuery(
 ): UseQueryResult<RoundOutcome> {
   const { database } = useServices();
   const criteria = useAttentionCriteria();
-  const discardedIds = listDiscardedIds(reviews);
+  const discardedIds = getRoundDiscardIds(reviews);
   return useQuery({
     queryKey: [...ARCHIVE_QUERY_KEY, 'roundOutcome', criteria, discardedIds, reviewedIds],
     queryFn: async () => ({
