@@ -1,11 +1,13 @@
 import type { SqlExecutor } from '@snipstow/core';
 import type { AttentionCriteria, Item } from '@snipstow/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import {
   ATTENTION_SCORE,
+  buildAttentionCondition,
   IS_EXPIRED,
   IS_EXPIRING_SOON,
   NEEDS_ATTENTION,
-  UNSEEN_DAY_COUNT,
+  UNSEEN_MS,
 } from '../items/attentionScore';
 import { bindCriteria } from '../items/bindCriteria';
 import { ITEM_FIELDS } from '../items/itemRows';
@@ -18,7 +20,7 @@ export interface ScoredItem extends Item {
 const MIN_UNSEEN_DAY_COUNT = 30;
 
 const IS_CANDIDATE = `items.is_active = 1 AND (
-  ${UNSEEN_DAY_COUNT} >= ${MIN_UNSEEN_DAY_COUNT}
+  ${UNSEEN_MS} >= ${MIN_UNSEEN_DAY_COUNT * millisecondsInDay}
   OR ${IS_EXPIRED} OR ${IS_EXPIRING_SOON} OR ${NEEDS_ATTENTION}
 )`;
 
@@ -30,7 +32,7 @@ export function countItemsNeedingAttention(
 ): Promise<number> {
   return selectNumber(
     bindCriteria(executor, criteria),
-    `SELECT count(*) FROM items WHERE items.is_active = 1 AND ${NEEDS_ATTENTION}`,
+    `SELECT count(*) FROM items WHERE items.is_active = 1 AND ${buildAttentionCondition(criteria)}`,
   );
 }
 

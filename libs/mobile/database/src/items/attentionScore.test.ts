@@ -103,3 +103,16 @@ describe('filters', () => {
     expect(await searchNames(services, '', { needsAttention: true })).toEqual(['Equal']);
   });
 });
+
+it.each([
+  [55, { isContainer: true }],
+  [70, { isContainer: true, name: '' }],
+  [70, { expiryDate: '2020-01-01' }],
+])('finds an item that scores exactly the threshold %i with %j', async (threshold, fields) => {
+  const services = await createTestServices();
+  await insertUnseenItem(services, 400, fields);
+
+  services.settingsStore.setState({ attentionThreshold: threshold });
+
+  expect(await searchNames(services, '', { needsAttention: true })).toHaveLength(1);
+});

@@ -8,9 +8,7 @@ import {
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
-
-// Further unseen days add nothing to the score.
-const MAX_SCORED_DAY_COUNT = 120;
+import { MAX_SCORED_DAY_COUNT } from './attentionScore';
 
 const PARAMETER_PATTERN = /\?|:\w+/g;
 

@@ -3,13 +3,12 @@ import {
   parseSearchTerms,
   type ExpiryFilter,
   type Item,
-  type ItemFilters,
   type ItemSearch,
   type SearchTerm,
 } from '@snipstow/domain';
 import type { Page } from '../page';
-import { selectJsonArray } from '../sql';
-import { IS_EXPIRED, IS_EXPIRING_SOON, NEEDS_ATTENTION } from './attentionScore';
+import { JSON_LIST, selectJsonArray, selectValues } from '../sql';
+import { buildAttentionCondition, IS_EXPIRED, IS_EXPIRING_SOON } from './attentionScore';
 import { bindCriteria } from './bindCriteria';
 import { selectPageOfItems } from './itemRows';
 import { PICKER_SORT_CLAUSE, SORT_CLAUSES } from './sortClauses';
@@ -22,7 +21,8 @@ interface Statement {
 }
 
 const EXPIRY_CONDITIONS = {
-  expired: IS_EXPIRED,
+  // Without the hint, SQLite reads the whole archive in order to find a few expired items.
+  expired: `unlikely(${IS_EXPIRED})`,
   expiringSoon: IS_EXPIRING_SOON,
   none: 'items.expiry_date IS NULL',
 } satisfies Record<ExpiryFilter, string>;
@@ -30,12 +30,19 @@ const EXPIRY_CONDITIONS = {
 const FROM_INDEXED_ITEMS = 'FROM item_search CROSS JOIN items ON items.row_id = item_search.rowid';
 const TAGGED_ROW_IDS = '(SELECT item_row_id FROM item_tags WHERE tag_id = ?)';
 
-/** Takes `filters.tagIds` as its parameters. */
-function buildFilterCondition(rowIdColumn: string, filters: ItemFilters): string {
-  const conditions = filters.tagIds.map(() => `${rowIdColumn} IN ${TAGGED_ROW_IDS}`);
+// Sorting the items of a larger tag costs more than reading the archive in order until a page is full.
+const MAX_SORTED_TAG_SIZE = 1500;
+
+/**
+ * Takes `filters.tagIds` as its parameters. `getRowIdTerm` returns the term to look up in a tag's
+ * items. SQLite starts the query from those items, unless the term has a unary plus.
+ */
+function buildFilterCondition(search: ItemSearch, getRowIdTerm: (tagId: string) => string): string {
+  const { filters } = search;
+  const conditions = filters.tagIds.map((tagId) => `${getRowIdTerm(tagId)} IN ${TAGGED_ROW_IDS}`);
   if (filters.expiry !== null) conditions.push(EXPIRY_CONDITIONS[filters.expiry]);
   if (filters.containersOnly) conditions.push('items.is_container = 1');
-  if (filters.needsAttention) conditions.push(NEEDS_ATTENTION);
+  if (filters.needsAttention) conditions.push(buildAttentionCondition(search));
   return [...conditions, 'items.is_active = 1'].join(' AND ');
 }
 
@@ -55,18 +62,33 @@ function buildMatchExpression(text: string): string {
   return terms.length === 0 ? '""' : terms.map(buildTermExpression).join(' AND ');
 }
 
-function buildSearchStatement(column: string, { text, filters, sortOrder }: ItemSearch): Statement {
-  const { tagIds } = filters;
-  if (text.trim() === '') {
-    const sql = `SELECT ${column} FROM items WHERE ${buildFilterCondition('items.row_id', filters)}`;
-    return { sql, sortClause: SORT_CLAUSES[sortOrder], parameters: tagIds };
-  }
+async function buildFilterStatement(
+  executor: SqlExecutor,
+  column: string,
+  search: ItemSearch,
+): Promise<Statement> {
+  const { filters, sortOrder } = search;
+  const rareTagIds = await selectValues<string>(
+    executor,
+    `SELECT id FROM tags WHERE id IN ${JSON_LIST} AND item_count <= ?`,
+    [JSON.stringify(filters.tagIds), MAX_SORTED_TAG_SIZE],
+  );
+  const condition = buildFilterCondition(search, (tagId) =>
+    rareTagIds.includes(tagId) ? 'items.row_id' : '+items.row_id',
+  );
+  return {
+    sql: `SELECT ${column} FROM items WHERE ${condition}`,
+    sortClause: SORT_CLAUSES[sortOrder],
+    parameters: filters.tagIds,
+  };
+}
 
-  // FTS5 streams in rowid order, so a page needs no sort. Without the unary plus, SQLite would
-  // repeat the text query for each item of a tag.
+/** FTS5 streams in rowid order, so a page needs no sort. Name matches come first. */
+function buildTextStatement(column: string, search: ItemSearch): Statement {
+  const { tagIds } = search.filters;
   const selectMatches = `SELECT ${column} ${FROM_INDEXED_ITEMS}
-    WHERE ${buildFilterCondition('+item_search.rowid', filters)} AND item_search MATCH ?`;
-  const anyMatch = `(${buildMatchExpression(text)})`;
+    WHERE ${buildFilterCondition(search, () => '+item_search.rowid')} AND item_search MATCH ?`;
+  const anyMatch = `(${buildMatchExpression(search.text)})`;
   const nameMatch = `name_words : ${anyMatch}`;
   return {
     sql: `${selectMatches} UNION ALL ${selectMatches}`,
@@ -75,12 +97,26 @@ function buildSearchStatement(column: string, { text, filters, sortOrder }: Item
   };
 }
 
-export function listMatchingItems(
+async function buildSearchStatement(
+  executor: SqlExecutor,
+  column: string,
+  search: ItemSearch,
+): Promise<Statement> {
+  return search.text.trim() === ''
+    ? buildFilterStatement(executor, column, search)
+    : buildTextStatement(column, search);
+}
+
+export async function listMatchingItems(
   executor: SqlExecutor,
   search: ItemSearch,
   page: Page,
 ): Promise<Item[]> {
-  const { sql, sortClause, parameters } = buildSearchStatement('items.row_id', search);
+  const { sql, sortClause, parameters } = await buildSearchStatement(
+    executor,
+    'items.row_id',
+    search,
+  );
   return selectPageOfItems(
     bindCriteria(executor, search),
     `${sql} ${sortClause}`,
@@ -104,8 +140,11 @@ export function listMatchingContainers(
 }
 
 /** The order is unspecified. */
-export function listMatchingItemIds(executor: SqlExecutor, search: ItemSearch): Promise<string[]> {
-  const { sql, parameters } = buildSearchStatement('items.id', search);
+export async function listMatchingItemIds(
+  executor: SqlExecutor,
+  search: ItemSearch,
+): Promise<string[]> {
+  const { sql, parameters } = await buildSearchStatement(executor, 'items.id', search);
   return selectJsonArray(
     bindCriteria(executor, search),
     `SELECT json_group_array(id) FROM (${sql})`,

@@ -43,6 +43,10 @@ export const ITEM_SCHEMA = [
   `CREATE INDEX items_by_name ON items (sort_name) WHERE is_active = 1`,
   `CREATE INDEX items_by_expiry_date ON items (expiry_date, reminder_lead_days)
     WHERE is_active = 1 AND expiry_date IS NOT NULL`,
+  `CREATE INDEX attention_candidates_by_name ON items (sort_name)
+    WHERE expiry_date IS NOT NULL OR (name = '' AND tag_names = '[]') OR repair_reason IS NOT NULL`,
+  `CREATE INDEX attention_candidates_by_created_at ON items (created_at)
+    WHERE expiry_date IS NOT NULL OR (name = '' AND tag_names = '[]') OR repair_reason IS NOT NULL`,
   `CREATE INDEX repaired_items ON items (repair_reason) WHERE repair_reason IS NOT NULL`,
   `CREATE INDEX discarded_items ON items (updated_at)
     WHERE status = 'discarded' AND deleted_at IS NULL`,

@@ -16,6 +16,7 @@ beforeEach(async () => {
   services = await createTestServices();
   const items = await insertNestedItems(services, ['Closet', 'Box', 'Socks']);
   [closet, box] = items;
+  await updateItem(services, box.id, { tagNames: ['winter'] });
   batch = await moveItems(services, [items[2].id], closet.id);
 });
 
@@ -35,6 +36,7 @@ it.each([
   ['opening an item', () => findItemDetail(services.database, box.id)],
   ['a text search', () => searchNames(services, 'box', { tagIds: ['winter'] })],
   ['a tag filter', () => searchNames(services, '', { tagIds: ['winter'] })],
+  ['the expired filter', () => searchNames(services, '', { expiry: 'expired' })],
   ['creating an item', () => createItem(services, { parentId: box.id, tagNames: ['winter'] })],
   ['editing an item', () => updateItem(services, box.id, { name: 'Crate' })],
   ['moving an item', () => moveItems(services, [box.id], null)],
@@ -51,7 +53,12 @@ it.each([
   ['children by name', () => listChildren(services.database, null, 'name', FIRST_PAGE)],
   ['the picker', () => listChildContainers(services.database, null, FIRST_PAGE)],
   ['all items', () => searchNames(services, '')],
-  ['items that need attention', () => searchNames(services, '', { needsAttention: true })],
 ])('reads %s in index order', async (_description, runStatements) => {
   expect(await explainStatements(runStatements)).not.toMatch(/ORDER BY/);
+});
+
+it('scores only the candidates for the attention filter', async () => {
+  const plan = await explainStatements(() => searchNames(services, '', { needsAttention: true }));
+
+  expect(plan).toContain('SCAN items USING INDEX attention_candidates_by_name');
 });

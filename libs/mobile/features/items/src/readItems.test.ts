@@ -1,4 +1,9 @@
-import { insertNestedItems, listChildNames, searchNames } from '@snipstow/dev/itemTesting';
+import {
+  insertManyItems,
+  insertNestedItems,
+  listChildNames,
+  searchNames,
+} from '@snipstow/dev/itemTesting';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { ALL_ROWS, listChildContainers, listMatchingContainers } from '@snipstow/database';
 import { findItemDetail } from './readItems';
@@ -107,6 +112,13 @@ describe('filters', () => {
     ['b', { tagIds: ['travel'] }, ['Bag']],
   ])('with the text %j and %j returns %j', async (text, filters, expectedNames) => {
     expect(await searchNames(services, text, filters)).toEqual(expectedNames);
+  });
+
+  it('returns every item of a tag that is too large to sort', async () => {
+    const crate = await insertItem(services, { name: 'Crate', tagNames: ['stock'] });
+    await insertManyItems(services, crate, 1500);
+
+    expect(await searchNames(services, '', { tagIds: ['stock'] })).toHaveLength(1501);
   });
 });
 
