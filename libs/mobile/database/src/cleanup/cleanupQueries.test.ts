@@ -82,3 +82,16 @@ it('neither offers nor counts a discarded item', async () => {
 
   expect([await listCandidateNames(), await getBadgeCount()]).toEqual([[], 0]);
 });
+
+it('fills a round with the highest scores when enough items score above 55', async () => {
+  await insertUnseenItem(services, 400, { name: 'Empty box', isContainer: true });
+  await insertUnseenItem(services, 78, { name: 'Honey', expiryDate: '2020-01-01' });
+  await insertUnseenItem(services, 400, { name: 'Aspirin', expiryDate: '2020-01-01' });
+
+  const items = await listTopCleanupCandidates(services.database, getCriteria(services), {
+    excludedIds: [],
+    limit: 2,
+  });
+
+  expect(items.map((item) => item.attentionScore)).toEqual([70, 56]);
+});

@@ -45,8 +45,8 @@ export const NEEDS_ATTENTION = `(
   items.repair_reason IS NOT NULL OR ${ATTENTION_SCORE} >= :threshold
 )`;
 
-// The most that an item can score with a name or tag and without an expiry date.
-const MAX_ORDINARY_SCORE = 55;
+/** The most that an item can score with a name or tag and without an expiry date. */
+export const MAX_ORDINARY_SCORE = 55;
 
 // The condition of the attention_candidates indexes.
 const CAN_EXCEED_ORDINARY_SCORE = `(

@@ -59,9 +59,11 @@ export function listEntriesAtDestination(
   batchId: string,
   page: Page,
 ): Promise<MoveEntry[]> {
+  // The index rejects an item that has moved on without reading its row.
   return executor.execute(
     `SELECT items.id AS itemId, from_parent_id AS fromParentId, to_parent_id AS toParentId
-     FROM move_entries CROSS JOIN items ON items.row_id = item_row_id
+     FROM move_entries CROSS JOIN items INDEXED BY items_by_parent_id
+       ON items.parent_id IS to_parent_id AND items.row_id = item_row_id
      WHERE batch_id = ? AND items.is_active = 1 AND items.effective_parent_id IS to_parent_id
      LIMIT ? OFFSET ?`,
     [batchId, page.limit, page.offset],
