@@ -52,7 +52,7 @@ export async function restoreZip(
 }
 
 /** Lists the active and the discarded items, oldest first. */
-export async function listAllItems({ database }: TestServices): Promise<Item[]> {
+export async function listUndeletedItems({ database }: TestServices): Promise<Item[]> {
   const rows = await database.execute<{ id: string }>(
     'SELECT id FROM items WHERE deleted_at IS NULL ORDER BY created_at, id',
   );

@@ -1,18 +1,6 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { TestServices } from '../testing';
-import { completeAnimations, renderApp } from '../testing/screens';
-
-type User = ReturnType<typeof userEvent.setup>;
-
-/** Waits for an enabled control, presses it, and lets the result settle. */
-export async function pressControl(
-  user: User,
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'checkbox' = 'button',
-): Promise<void> {
-  await user.press(await screen.findByRole(role, { name, disabled: false }));
-  await completeAnimations();
-}
+import { pressControl, renderApp, type User } from '../testing/screens';
 
 /** Launches the app and opens Capture from Home. */
 export async function renderCamera(services: TestServices): Promise<User> {

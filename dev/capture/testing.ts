@@ -6,7 +6,6 @@ import {
   type CaptureServices,
   type PhotoSource,
 } from '@snipstow/feature-capture';
-import { createItemInTransaction } from '@snipstow/feature-items';
 import { writeTemporaryFile } from '../temporaryFile';
 import { createTestServices, type TestServices } from '../testing';
 import { readImageFile, readPixels } from '../imaging/canvasImages';
@@ -31,17 +30,6 @@ export function createPhotoSource(
     ArrayBuffer.isView(photo) ? photo : createTestPhoto(services.canvasKit, photo),
   );
   return () => Promise.all(files.map((bytes) => writeTemporaryFile(services, bytes, 'jpg')));
-}
-
-/** Ignores the free limit, as sync does. */
-export async function insertFillerItems(services: TestServices, itemCount: number): Promise<void> {
-  await services.database.runTransaction(async (transaction) => {
-    for (let index = 0; index < itemCount; index += 1) {
-      await createItemInTransaction(services, transaction, {});
-    }
-  });
-  services.clock.advanceTime(1);
-  services.events.emit('itemsChanged', { source: 'remote' });
 }
 
 /** Lists the children that have a photo, oldest first. */

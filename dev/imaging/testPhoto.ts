@@ -26,7 +26,7 @@ export function listSubjectBounds(photoSize: ImageSize, subjectCount: number): I
   }));
 }
 
-/** Returns an encoded picture of colored discs: by default one, in a 160 x 120 JPEG. */
+/** Returns an encoded image of colored discs: by default one, in a 160 x 120 JPEG. */
 export function createTestPhoto(canvasKit: CanvasKit, options: TestPhotoOptions = {}): Uint8Array {
   const { width = 160, height = 120, subjectCount = 1, extension = 'jpg' } = options;
 

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { z } from 'zod';
 import { BILLING_MODES } from '../fakeBilling';
-import { CAMERA_PHOTO_NAMES } from '../samples/pictures';
+import { CAMERA_PHOTO_NAMES } from '../samples/sampleImages';
 import { SCENARIO_NAMES } from '../samples/scenarios';
 
 /** The stand-ins' settings. The panel, URL parameters and Playwright use the same names. */

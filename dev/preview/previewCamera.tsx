@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { createFakeCamera, type FakeCamera } from '../fakeCamera';
-import { CAMERA_PHOTO_NAMES } from '../samples/pictures';
+import { CAMERA_PHOTO_NAMES } from '../samples/sampleImages';
 import type { TemporaryFileServices } from '../temporaryFile';
-import { fetchPicture } from './fetchPicture';
+import { fetchSampleImage } from './fetchSampleImage';
 import type { OptionsStore } from './options';
 
 /** Each shot returns the photo in the viewfinder, which then shows the next one. */
@@ -17,7 +17,7 @@ export function createPreviewCamera(
 
   async function getNextPhoto(): Promise<Uint8Array> {
     const { cameraPhoto } = optionsStore.getState();
-    const bytes = await fetchPicture(`${cameraPhoto}.jpg`);
+    const bytes = await fetchSampleImage(`${cameraPhoto}.jpg`);
     const nextPhoto = CAMERA_PHOTO_NAMES[CAMERA_PHOTO_NAMES.indexOf(cameraPhoto) + 1];
     optionsStore.setState({ cameraPhoto: nextPhoto ?? CAMERA_PHOTO_NAMES[0] });
     return bytes;

@@ -6,7 +6,7 @@ import { SCENARIOS, type ScenarioName } from '../samples/scenarios';
 import { changeOptions, startApplyingOptions } from './applyOptions';
 import { clearBrowserStorage, keyValueStore } from './browserStorage';
 import { createPreviewServices, type PreviewServices } from './createPreviewServices';
-import { fetchPicture } from './fetchPicture';
+import { fetchSampleImage } from './fetchSampleImage';
 import { applyFontScale } from './fontScale';
 import { DEFAULT_OPTIONS, urlParametersSchema, type PreviewOptions } from './options';
 import { Panel } from './Panel';
@@ -33,7 +33,9 @@ function openServices(): Promise<PreviewServices> {
 async function resetServices(scenarioName: ScenarioName): Promise<PreviewServices> {
   await clearBrowserStorage();
   const services = await openServices();
-  await services.fileStore.writeSnapshot(() => loadScenario(services, scenarioName, fetchPicture));
+  await services.fileStore.writeSnapshot(() =>
+    loadScenario(services, scenarioName, fetchSampleImage),
+  );
   if (SCENARIOS[scenarioName].isPremium) services.optionsStore.setState({ billing: 'premium' });
   keyValueStore.setItem(SCENARIO_KEY, scenarioName);
   return services;

@@ -8,36 +8,39 @@ import { createFakeClock } from '../fakeDevice';
 import { grantPremium } from '../grantPremium';
 import type { MemoryFileStore } from '../memoryFileStore';
 import { HOUSEHOLD_MOVES } from './household';
-import type { PictureFileName } from './pictures';
+import type { SampleImageFileName } from './sampleImages';
 import { createSampleRecords, type SampleRecord } from './sampleItem';
 import { SCENARIOS, type ScenarioName } from './scenarios';
 
 type ScenarioServices = Services & { billing: FakeBilling; fileStore: MemoryFileStore };
 
-type PictureReader = (fileName: PictureFileName) => Promise<Uint8Array>;
+type SampleImageReader = (fileName: SampleImageFileName) => Promise<Uint8Array>;
 
-/** Items with the same picture get separate files that share one array of bytes. */
+/** Items with the same image get separate files that share one array of bytes. */
 async function writeImageFiles(
   fileStore: MemoryFileStore,
   sampleRecords: SampleRecord[],
-  readPicture: PictureReader,
+  readSampleImage: SampleImageReader,
 ): Promise<void> {
   const bytesByFileName = new Map<string, Promise<Uint8Array>>();
 
-  async function writeImage(imagePath: string | null, fileName: PictureFileName): Promise<void> {
+  async function writeImage(
+    imagePath: string | null,
+    fileName: SampleImageFileName,
+  ): Promise<void> {
     if (imagePath === null) return;
-    const bytes = bytesByFileName.get(fileName) ?? readPicture(fileName);
+    const bytes = bytesByFileName.get(fileName) ?? readSampleImage(fileName);
     bytesByFileName.set(fileName, bytes);
     await fileStore.writeFileBytes(resolveImagePath(fileStore, imagePath), await bytes);
   }
 
   await fileStore.createDirectory(resolveImagePath(fileStore, IMAGE_DIRECTORY));
-  const writes = sampleRecords.flatMap(({ sample: { picture, hasMissingFiles }, record }) =>
-    picture === null || hasMissingFiles
+  const writes = sampleRecords.flatMap(({ sample: { imageName, hasMissingFiles }, record }) =>
+    imageName === null || hasMissingFiles
       ? []
       : [
-          writeImage(record.thumbPath, `${picture}.png`),
-          writeImage(record.photoPath, `${picture}.jpg`),
+          writeImage(record.thumbPath, `${imageName}.png`),
+          writeImage(record.photoPath, `${imageName}.jpg`),
         ],
   );
   await Promise.all(writes);
@@ -67,14 +70,14 @@ async function insertRecords(services: Services, records: ItemRecord[]): Promise
 export async function loadScenario(
   services: ScenarioServices,
   scenarioName: ScenarioName,
-  readPicture: PictureReader,
+  readSampleImage: SampleImageReader,
 ): Promise<void> {
   const { listItems, isPremium, isSyncEnabled = false } = SCENARIOS[scenarioName];
   const sampleRecords = createSampleRecords(listItems(), services.clock.getTime());
   const records = sampleRecords.map(({ record }) => record);
 
   await Promise.all([
-    writeImageFiles(services.fileStore, sampleRecords, readPicture),
+    writeImageFiles(services.fileStore, sampleRecords, readSampleImage),
     migrateDatabase(services.database),
   ]);
   await insertRecords(services, records);

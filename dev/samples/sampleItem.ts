@@ -1,18 +1,18 @@
 import {
   addCalendarDays,
   createImagePath,
-  toCalendarDate,
+  toLocalDate,
   type ItemRecord,
   type Timestamp,
 } from '@snipstow/domain';
 import { subDays } from 'date-fns/subDays';
-import type { PictureName } from './pictures';
+import type { SampleImageName } from './sampleImages';
 
 /** Days count from the day on which the scenario loads. */
 export interface SampleItem extends Partial<ItemRecord> {
   name: string;
   /** Null for an item that has no image. */
-  picture: PictureName | null;
+  imageName: SampleImageName | null;
   /** The record references its images, but the files do not exist. */
   hasMissingFiles?: boolean;
   daysUntilExpiry?: number;
@@ -31,11 +31,11 @@ const DAYS_SINCE_CREATION = 400;
 /** Flattens the tree. Earlier items are newer, so grids show them in the order of the tree. */
 export function createSampleRecords(roots: SampleItem[], now: Timestamp): SampleRecord[] {
   const sampleRecords: SampleRecord[] = [];
-  const today = toCalendarDate(now);
+  const today = toLocalDate(now);
 
   function addSample(sample: SampleItem, parentId: string | null): void {
     const index = sampleRecords.length;
-    const { picture, children, daysUntilExpiry, daysSinceSeen = (index * 5) % 24 } = sample;
+    const { imageName, children, daysUntilExpiry, daysSinceSeen = (index * 5) % 24 } = sample;
     const id = `sample-${index}`;
     const createdAt = subDays(now, DAYS_SINCE_CREATION).getTime() - index;
     const record: ItemRecord = {
@@ -44,9 +44,9 @@ export function createSampleRecords(roots: SampleItem[], now: Timestamp): Sample
       note: '',
       tagNames: [],
       isContainer: children !== undefined,
-      thumbPath: picture && createImagePath(id, 'png'),
-      photoPath: picture && createImagePath(id, 'jpg'),
-      cutoutUsed: picture !== null,
+      thumbPath: imageName && createImagePath(id, 'png'),
+      photoPath: imageName && createImagePath(id, 'jpg'),
+      cutoutUsed: imageName !== null,
       expiryDate: daysUntilExpiry === undefined ? null : addCalendarDays(today, daysUntilExpiry),
       reminderLeadDays: 7,
       createdAt,

@@ -40,7 +40,7 @@ function appendBoxes(items: SampleItem[], totalCount: number): SampleItem[] {
   while (itemCount < totalCount) {
     const childCount = Math.min(BOX_CHILD_COUNT, totalCount - itemCount - 1);
     const children = createNumberedItems(itemCount, childCount);
-    boxes.push({ name: `Box ${boxes.length + 2}`, picture: 'box', children });
+    boxes.push({ name: `Box ${boxes.length + 2}`, imageName: 'box', children });
     itemCount += childCount + 1;
   }
   return [...items, ...boxes];
@@ -49,7 +49,7 @@ function appendBoxes(items: SampleItem[], totalCount: number): SampleItem[] {
 function listLargeItems(): SampleItem[] {
   const children = createNumberedItems(1, ATTIC_CHILD_COUNT);
   return appendBoxes(
-    [...HOUSEHOLD, { name: 'Attic', picture: 'door', children }],
+    [...HOUSEHOLD, { name: 'Attic', imageName: 'door', children }],
     LARGE_ITEM_COUNT,
   );
 }

@@ -4,4 +4,3 @@ export { createTestServices, relaunchServices, type TestServices } from './creat
 export { createFakeExpiryDateInput } from './fakeExpiryDateInput';
 export { grantPremium } from '../grantPremium';
 export { insertItem, insertItemWithImages } from './insertItem';
-export { setTimeZone } from './timeZone';

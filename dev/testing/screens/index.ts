@@ -1,2 +1,3 @@
 export { advanceTimers, completeAnimations } from './advanceTimers';
 export { renderApp } from './renderApp';
+export { openTab, pressButtons, pressControl, renderSettings, type User } from './userSteps';

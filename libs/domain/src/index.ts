@@ -1,4 +1,4 @@
-export * from './calendarDate';
+export * from './localDate';
 export * from './capacity';
 export * from './codedError';
 export * from './expiry';

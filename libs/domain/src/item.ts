@@ -1,4 +1,4 @@
-import type { CalendarDate, Timestamp } from './calendarDate';
+import type { LocalDate, Timestamp } from './localDate';
 
 /** The fields of an item that sync and backups carry between devices. */
 export interface ItemRecord {
@@ -12,7 +12,7 @@ export interface ItemRecord {
   thumbPath: string | null;
   photoPath: string | null;
   cutoutUsed: boolean;
-  expiryDate: CalendarDate | null;
+  expiryDate: LocalDate | null;
   reminderLeadDays: number;
   createdAt: Timestamp;
   updatedAt: Timestamp;

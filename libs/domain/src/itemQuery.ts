@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendarDate';
+import type { LocalDate } from './localDate';
 import type { ExpiryState } from './expiry';
 
 export type SortOrder = 'newest' | 'name';
@@ -15,7 +15,7 @@ export interface ItemFilters {
 
 /** The inputs of the expiry and attention rules that are not stored on an item. */
 export interface AttentionCriteria {
-  today: CalendarDate;
+  today: LocalDate;
   attentionThreshold: number;
 }
 

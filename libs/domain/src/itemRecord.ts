@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Timestamp } from './calendarDate';
+import type { Timestamp } from './localDate';
 import { imagePathSchema } from './imagePath';
 import type { ItemRecord } from './item';
 import { itemFieldsSchema } from './itemFields';

@@ -1,4 +1,4 @@
-import type { Timestamp } from './calendarDate';
+import type { Timestamp } from './localDate';
 import { findMoveViolation, type Destination } from './hierarchy';
 
 export const MAX_MOVE_BATCH_COUNT = 20;

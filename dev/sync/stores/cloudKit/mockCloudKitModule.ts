@@ -40,7 +40,7 @@ const FAILURES_BY_MODE: Partial<Record<FakeSyncMode, CloudKitResult<never>>> = {
   signedOut: createFailure('notAuthenticated'),
 };
 
-function hangForever(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   return new Promise(() => {});
 }
 
@@ -57,10 +57,12 @@ export function createMockCloudKitModule(options: MockOptions): CloudKitModule {
   ): Promise<CloudKitResult<Value>> {
     const { mode } = device;
     const isSave = SAVE_FUNCTION_NAMES.includes(name);
-    if (mode === 'hang') return hangForever();
+    if (mode === 'hang') return createPendingPromise();
     if (mode === 'quotaExceeded' && isSave) return createFailure('quotaExceeded');
     const result = FAILURES_BY_MODE[mode] ?? (await execute());
-    return mode === 'hangAfterWrite' && (isSave || name === 'deleteImage') ? hangForever() : result;
+    return mode === 'hangAfterWrite' && (isSave || name === 'deleteImage')
+      ? createPendingPromise()
+      : result;
   }
 
   async function sendRequest<Value>(

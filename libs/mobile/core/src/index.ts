@@ -1,5 +1,6 @@
 export * from './i18n/createI18n';
 export * from './i18n/getErrorMessage';
+export * from './i18n/itemNames';
 export * from './services/backupFiles';
 export * from './services/billing';
 export * from './services/camera';
@@ -11,6 +12,7 @@ export * from './services/imaging';
 export * from './services/notificationScheduler';
 export * from './services/services';
 export * from './services/ServicesContext';
+export * from './services/storedRecords';
 export * from './services/syncStore';
 export * from './stores/entitlementStore';
 export * from './stores/settingsStore';

@@ -1,13 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useServices, type ExpiryDateInput, type ExpiryDateInputProps } from '@snipstow/core';
-import { parseCalendarDate, toCalendarDate, type CalendarDate } from '@snipstow/domain';
+import { parseLocalDate, toLocalDate, type LocalDate } from '@snipstow/domain';
 import { setHours } from 'date-fns/setHours';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 /** The pickers keep the time of day, and a daylight saving change can skip midnight. */
-function toLocalNoon(date: CalendarDate): Date {
-  return setHours(parseCalendarDate(date), 12);
+function toLocalNoon(date: LocalDate): Date {
+  return setHours(parseLocalDate(date), 12);
 }
 
 function InlineCalendar({
@@ -25,7 +25,7 @@ function InlineCalendar({
       accessibilityLabel={accessibilityLabel}
       themeVariant={colorScheme}
       accentColor={accentColor}
-      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
+      onValueChange={(_event, date) => onChange(toLocalDate(date))}
     />
   );
 }
@@ -37,7 +37,7 @@ function CalendarDialog({ value, onChange, onDismiss }: ExpiryDateInputProps): n
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toLocalNoon(value),
-      onValueChange: (_event, date) => onChange(toCalendarDate(date)),
+      onValueChange: (_event, date) => onChange(toLocalDate(date)),
       onDismiss,
       onError: (error) => {
         logger.logError('DateTimePickerAndroid.open failed', error);

@@ -1,12 +1,10 @@
 export {
-  DISABLED_OPACITY,
   durationsMs,
   radii,
   shadows,
   spacing,
   tones,
   type ColorRole,
-  type ColorScheme,
   type Tone,
 } from '@snipstow/design-tokens';
 export * from './content/Banner';

@@ -1,12 +1,12 @@
-import type { CalendarDate } from '@snipstow/domain';
+import type { LocalDate } from '@snipstow/domain';
 import type { ComponentType } from 'react';
 
 export interface ExpiryDateInputProps {
-  value: CalendarDate;
+  value: LocalDate;
   accessibilityLabel: string;
   colorScheme: 'light' | 'dark';
   accentColor: string;
-  onChange: (date: CalendarDate) => void;
+  onChange: (date: LocalDate) => void;
   /** Called when a dialog closes without a choice. */
   onDismiss: () => void;
 }

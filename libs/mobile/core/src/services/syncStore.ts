@@ -1,11 +1,4 @@
-import {
-  CodedError,
-  mergeRecords,
-  SYNC_FORMAT_VERSION,
-  syncRecordSchema,
-  type SyncRecord,
-} from '@snipstow/domain';
-import { z } from 'zod';
+import { CodedError, type SyncRecord } from '@snipstow/domain';
 
 export type SyncErrorCode =
   | 'offline'
@@ -75,22 +68,4 @@ export interface SyncStore {
    */
   getFile: (imagePath: string, outputPath: string, options: SyncCallOptions) => Promise<boolean>;
   deleteFile: (imagePath: string, options: SyncCallOptions) => Promise<void>;
-}
-
-const newerFormatSchema = z.object({ formatVersion: z.number().gt(SYNC_FORMAT_VERSION) });
-
-export function hasNewerFormat(record: unknown): boolean {
-  return newerFormatSchema.safeParse(record).success;
-}
-
-/** Returns the value that `push` stores for `change`. A missing or malformed record is replaced. */
-export function mergeWithStoredRecord(change: SyncRecord, storedRecord: unknown): SyncRecord {
-  if (hasNewerFormat(storedRecord)) {
-    throw new SyncError(
-      'newerFormat',
-      `formatVersion of stored record ${change.id} exceeds ${SYNC_FORMAT_VERSION}`,
-    );
-  }
-  const parsed = syncRecordSchema.safeParse(storedRecord);
-  return parsed.success ? mergeRecords(parsed.data, change) : change;
 }

@@ -3,14 +3,14 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '../services/device';
 import { createPersistedStore } from './createPersistedStore';
 
-export type Appearance = 'system' | 'light' | 'dark';
+export type ThemePreference = 'system' | 'light' | 'dark';
 
 export interface Settings {
   defaultLeadDays: number;
   attentionThreshold: number;
   keepDiscarded: boolean;
   sortOrder: SortOrder;
-  appearance: Appearance;
+  appearance: ThemePreference;
   isSyncEnabled: boolean;
   hasRequestedNotificationPermission: boolean;
   lastExportedAt: Timestamp | null;

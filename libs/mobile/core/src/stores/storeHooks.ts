@@ -1,4 +1,4 @@
-import type { AttentionCriteria, CalendarDate } from '@snipstow/domain';
+import type { AttentionCriteria, LocalDate } from '@snipstow/domain';
 import { useStore } from 'zustand';
 import { useServices } from '../services/ServicesContext';
 import type { Settings } from './settingsStore';
@@ -15,7 +15,7 @@ export function useIsPremium(): boolean {
   return useStore(useServices().entitlementStore, (entitlement) => entitlement.premium);
 }
 
-export function useToday(): CalendarDate {
+export function useToday(): LocalDate {
   return useStore(useServices().todayStore, (state) => state.today);
 }
 

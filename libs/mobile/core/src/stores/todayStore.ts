@@ -1,16 +1,11 @@
-import {
-  addCalendarDays,
-  parseCalendarDate,
-  toCalendarDate,
-  type CalendarDate,
-} from '@snipstow/domain';
+import { addCalendarDays, parseLocalDate, toLocalDate, type LocalDate } from '@snipstow/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppLifecycle, Clock, Unsubscribe } from '../services/device';
 
-export type TodayStore = StoreApi<{ today: CalendarDate }>;
+export type TodayStore = StoreApi<{ today: LocalDate }>;
 
 export function createTodayStore(clock: Clock): TodayStore {
-  return createStore(() => ({ today: toCalendarDate(clock.getTime()) }));
+  return createStore(() => ({ today: toLocalDate(clock.getTime()) }));
 }
 
 /** Updates the store at midnight, and on foreground because timers pause in the background. */
@@ -23,10 +18,10 @@ export function startTodayUpdates(services: {
 
   function updateToday(): void {
     const now = services.clock.getTime();
-    const today = toCalendarDate(now);
+    const today = toLocalDate(now);
     services.todayStore.setState({ today });
 
-    const nextMidnight = parseCalendarDate(addCalendarDays(today, 1)).getTime();
+    const nextMidnight = parseLocalDate(addCalendarDays(today, 1)).getTime();
     clearTimeout(midnightTimer);
     midnightTimer = setTimeout(updateToday, nextMidnight - now);
   }

@@ -1,4 +1,4 @@
-import { getCriteria, insertRepairedItem, insertUnseenItem } from '@snipstow/dev/expiryTesting';
+import { getCriteria, insertRepairedItem, insertUnseenItem } from '@snipstow/dev/testing/expiry';
 import { createTestServices, type TestServices } from '@snipstow/dev/testing';
 import { discardItem } from '@snipstow/feature-items';
 import { countItemsNeedingAttention, listTopCleanupCandidates } from './cleanupQueries';

@@ -1,5 +1,5 @@
-import { getCriteria, insertUnseenItem } from '@snipstow/dev/expiryTesting';
-import { searchNames } from '@snipstow/dev/itemTesting';
+import { getCriteria, insertUnseenItem } from '@snipstow/dev/testing/expiry';
+import { searchNames } from '@snipstow/dev/testing/items';
 import { createTestServices, type TestServices } from '@snipstow/dev/testing';
 import { setTimeZone } from '@snipstow/dev/testing/timeZone';
 import { addCalendarDays, getExpiryState } from '@snipstow/domain';

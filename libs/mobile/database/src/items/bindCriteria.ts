@@ -1,7 +1,7 @@
 import type { SqlExecutor, SqlValue } from '@snipstow/core';
 import {
   addCalendarDays,
-  parseCalendarDate,
+  parseLocalDate,
   type AttentionCriteria,
   type Timestamp,
 } from '@snipstow/domain';
@@ -27,7 +27,7 @@ function getNamedValues({
   today,
   attentionThreshold,
 }: AttentionCriteria): Record<string, SqlValue> {
-  const endOfToday = parseCalendarDate(addCalendarDays(today, 1)).getTime() - 1;
+  const endOfToday = parseLocalDate(addCalendarDays(today, 1)).getTime() - 1;
   const [clockChangedAt, clockShiftMs] = findLastClockChange(endOfToday);
   return {
     ':today': today,

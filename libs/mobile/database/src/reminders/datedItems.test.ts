@@ -1,4 +1,4 @@
-import { getCriteria } from '@snipstow/dev/expiryTesting';
+import { getCriteria } from '@snipstow/dev/testing/expiry';
 import { createTestServices, insertItem, type TestServices } from '@snipstow/dev/testing';
 import { discardItem } from '@snipstow/feature-items';
 import { countDatedItems, listDatedItems } from './datedItems';

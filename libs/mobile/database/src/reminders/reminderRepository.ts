@@ -1,27 +1,27 @@
 import type { SqlExecutor } from '@snipstow/core';
-import type { CalendarDate, Timestamp } from '@snipstow/domain';
+import type { LocalDate, Timestamp } from '@snipstow/domain';
 import { JSON_LIST, selectNumber } from '../sql';
 
 /** An item is reminded of once for each combination of these values. */
 interface ReminderKey {
   itemId: string;
-  expiryDate: CalendarDate;
+  expiryDate: LocalDate;
   leadDays: number;
 }
 
 export interface UpcomingReminder extends ReminderKey {
   itemName: string;
-  fireDate: CalendarDate;
+  fireDate: LocalDate;
 }
 
 export interface PastReminder extends ReminderKey {
-  fireDate: CalendarDate;
+  fireDate: LocalDate;
 }
 
 /** `fireAt` is 09:00 on `fireDate` in the time zone where the notification was scheduled. */
 export interface NotificationTrigger {
   id: string;
-  fireDate: CalendarDate;
+  fireDate: LocalDate;
   fireAt: Timestamp;
 }
 
@@ -53,7 +53,7 @@ export function listScheduledTriggers(executor: SqlExecutor): Promise<StoredTrig
  */
 export function listUpcomingReminders(
   executor: SqlExecutor,
-  range: { nextFireDate: CalendarDate; dateCount: number; overdueIds: readonly string[] },
+  range: { nextFireDate: LocalDate; dateCount: number; overdueIds: readonly string[] },
 ): Promise<UpcomingReminder[]> {
   return executor.execute(
     `WITH upcoming AS MATERIALIZED (

@@ -1,6 +1,6 @@
 import type { FileStore, Services } from '@snipstow/core';
 import { IMAGE_DIRECTORY } from '@snipstow/domain';
-import type { FileServices } from '@snipstow/feature-items';
+import { deletePaths, type FileServices } from '@snipstow/feature-items';
 import { InsufficientSpaceError } from './backupErrors';
 
 // On Android, the app that receives a shared file may read it long after the share sheet closes.
@@ -14,27 +14,15 @@ export function getRestoreDirectory(fileStore: FileStore): string {
   return `${fileStore.cacheDirectory}/backup-restore`;
 }
 
-/** Never rejects, so that a failed cleanup cannot replace the outcome of an operation. */
-export async function deleteTemporaryPath(
-  { fileStore, logger }: FileServices,
-  path: string,
-): Promise<void> {
-  try {
-    await fileStore.deletePath(path);
-  } catch (error) {
-    logger.logError(`Failed to delete temporary path ${path}`, error);
-  }
-}
-
 /** Deletes what the exports and restores of earlier launches left in the cache. */
 export async function deleteStaleBackupFiles(
   services: FileServices & Pick<Services, 'clock' | 'settingsStore'>,
 ): Promise<void> {
   const { clock, fileStore, settingsStore } = services;
-  await deleteTemporaryPath(services, getRestoreDirectory(fileStore));
+  await deletePaths(services, [getRestoreDirectory(fileStore)]);
   const lastExportedAt = settingsStore.getState().lastExportedAt ?? 0;
   if (clock.getTime() - lastExportedAt > SHARED_ZIP_RETENTION_MS) {
-    await deleteTemporaryPath(services, getExportDirectory(fileStore));
+    await deletePaths(services, [getExportDirectory(fileStore)]);
   }
 }
 

@@ -2,7 +2,7 @@ import { resolveImagePath } from '@snipstow/core';
 import { listTags } from '@snipstow/database';
 import {
   exportZip,
-  listAllItems,
+  listUndeletedItems,
   readDeviceState,
   readImageFiles,
   restoreZip,
@@ -70,7 +70,7 @@ async function createDevice({ items, removals }) {
     if (item.isContainer) parentIds.push(item.id);
   }
   for (const { itemIndex, isDeletion, childPolicy } of removals) {
-    const activeItems = (await listAllItems(services)).filter(isActiveItem);
+    const activeItems = (await listUndeletedItems(services)).filter(isActiveItem);
     if (activeItems.length === 0) break;
     const { id } = activeItems[itemIndex % activeItems.length];
     if (isDeletion) await deleteItems(services, [id], childPolicy);
@@ -87,7 +87,7 @@ it('restores identical items, tags and image bytes on an empty installation', as
 
       await restoreZip(target, await exportZip(source));
 
-      expect(await listAllItems(target)).toEqual(await listAllItems(source));
+      expect(await listUndeletedItems(target)).toEqual(await listUndeletedItems(source));
       expect(await listTags(target.database)).toEqual(await listTags(source.database));
       expect(readImageFiles(target)).toEqual(readImageFiles(source));
     }),

@@ -1,11 +1,10 @@
 import type { CaptureDraft } from '@snipstow/database';
 import { assertCapacity, assertValidMove, CodedError, NEW_ITEM_SUBTREE } from '@snipstow/domain';
-import { getRemainingItemCount, loadDestination } from '@snipstow/feature-items';
+import { deletePaths, getRemainingItemCount, loadDestination } from '@snipstow/feature-items';
 import { enqueueDraft } from './batch/batchQueue';
 import { setEntry } from './batch/batchStore';
 import type { CaptureServices } from './captureServices';
 import { createDraft, type DraftTarget } from './drafts/draftSteps';
-import { deleteFiles } from './pipeline/fileScope';
 
 /** The shutter or the library. It returns temporary paths, and none on cancel. */
 export type PhotoSource = (maxCount: number) => Promise<string[]>;
@@ -26,7 +25,7 @@ async function requestPhotos(
   const paths = await getPhotos(maxCount);
   // The picker of older Android versions ignores maxCount.
   if (paths.length > maxCount) {
-    await deleteFiles(services, paths);
+    await deletePaths(services, paths);
     assertCapacity(remainingCount, paths.length);
     throw new CodedError('tooManyPhotos', `${paths.length} photos exceed maxCount ${maxCount}`);
   }

@@ -1,5 +1,5 @@
 import { findItem } from '@snipstow/database';
-import { insertRepairedItem, insertUnseenItem } from '@snipstow/dev/expiryTesting';
+import { insertRepairedItem, insertUnseenItem } from '@snipstow/dev/testing/expiry';
 import { createTestServices, insertItem, type TestServices } from '@snipstow/dev/testing';
 import type { Item } from '@snipstow/domain';
 import { deleteItems, listMoveHistory, markItemSeen, moveItems } from '@snipstow/feature-items';

@@ -1,5 +1,5 @@
 import { ALL_ROWS, listDiscardedItems } from '@snipstow/database';
-import { insertNestedItems, listChildNames } from '@snipstow/dev/itemTesting';
+import { insertNestedItems, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, type TestServices } from '@snipstow/dev/testing';
 import type { Item } from '@snipstow/domain';
 import { discardItem, restoreDiscardedItems } from '@snipstow/feature-items';

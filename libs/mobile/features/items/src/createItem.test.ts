@@ -1,4 +1,4 @@
-import { createLevelNames, insertManyItems, insertNestedItems } from '@snipstow/dev/itemTesting';
+import { createLevelNames, insertManyItems, insertNestedItems } from '@snipstow/dev/testing/items';
 import { createTestServices, grantPremium, insertItem } from '@snipstow/dev/testing';
 import { createItem } from './createItem';
 

@@ -1,5 +1,5 @@
 import { countActiveItems, listItemsByIds } from '@snipstow/database';
-import { createLevelNames, insertNestedItems } from '@snipstow/dev/itemTesting';
+import { createLevelNames, insertNestedItems } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { CodedError, isActiveItem } from '@snipstow/domain';
 import fc from 'fast-check';

@@ -4,18 +4,27 @@ import { IMAGE_DIRECTORY } from '@snipstow/domain';
 
 export type FileServices = Pick<Services, 'fileStore' | 'logger'>;
 
-/** Never rejects: the rows are already committed, and the next launch deletes what remains. */
-export async function deleteImageFiles(
+/** Never rejects, so that a failed cleanup cannot replace the outcome of the operation before it. */
+export async function deletePaths(
   { fileStore, logger }: FileServices,
-  imagePaths: readonly string[],
+  paths: readonly string[],
 ): Promise<void> {
-  for (const imagePath of imagePaths) {
+  for (const path of paths) {
     try {
-      await fileStore.deletePath(resolveImagePath(fileStore, imagePath));
+      await fileStore.deletePath(path);
     } catch (error) {
-      logger.logError(`Failed to delete imagePath ${imagePath}`, error);
+      logger.logError(`Failed to delete path ${path}`, error);
     }
   }
+}
+
+/** The next launch deletes any file that this fails to delete. */
+export function deleteImageFiles(
+  services: FileServices,
+  imagePaths: readonly string[],
+): Promise<void> {
+  const paths = imagePaths.map((imagePath) => resolveImagePath(services.fileStore, imagePath));
+  return deletePaths(services, paths);
 }
 
 /** Keeps files written since `launchedAt`, because their rows may not be committed yet. */

@@ -1,4 +1,4 @@
-import { createLevelNames, insertNestedItems, listChildNames } from '@snipstow/dev/itemTesting';
+import { createLevelNames, insertNestedItems, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { listMoveHistory, undoMoveBatch } from './moveHistory';
 import { moveItems } from './moveItems';

@@ -5,7 +5,7 @@ import {
   insertManyItems,
   insertNestedItems,
   listChildNames,
-} from '@snipstow/dev/itemTesting';
+} from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { moveItems } from './moveItems';
 import { deleteItems } from './removeItems';

@@ -1,5 +1,5 @@
 import { countSubtreeItems, listChildContainers, listChildren } from '@snipstow/database';
-import { insertNestedItems, searchNames } from '@snipstow/dev/itemTesting';
+import { insertNestedItems, searchNames } from '@snipstow/dev/testing/items';
 import { createTestServices } from '@snipstow/dev/testing';
 import { createItem } from './createItem';
 import { listMoveHistory, undoMoveBatch } from './moveHistory';

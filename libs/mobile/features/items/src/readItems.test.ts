@@ -3,7 +3,7 @@ import {
   insertNestedItems,
   listChildNames,
   searchNames,
-} from '@snipstow/dev/itemTesting';
+} from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { ALL_ROWS, listChildContainers, listMatchingContainers } from '@snipstow/database';
 import { findItemDetail } from './readItems';

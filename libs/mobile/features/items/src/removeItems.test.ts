@@ -1,5 +1,5 @@
 import { countActiveItems, findItem } from '@snipstow/database';
-import { insertManyItems, insertNestedItems, listChildNames } from '@snipstow/dev/itemTesting';
+import { insertManyItems, insertNestedItems, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, grantPremium, insertItemWithImages } from '@snipstow/dev/testing';
 import { deleteItems, discardItem } from './removeItems';
 import { restoreDiscardedItems, undoDiscard } from './restoreItems';

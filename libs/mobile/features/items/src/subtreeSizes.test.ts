@@ -1,5 +1,5 @@
 import { countSubtreeItems, listItemsByIds, listSubtreeSizes } from '@snipstow/database';
-import { createLevelNames, insertNestedItems } from '@snipstow/dev/itemTesting';
+import { createLevelNames, insertNestedItems } from '@snipstow/dev/testing/items';
 import { createTestServices } from '@snipstow/dev/testing';
 import fc from 'fast-check';
 import { mergeItemRecords } from './mergeItemRecords';

@@ -1,5 +1,5 @@
 import { findItem, listTags } from '@snipstow/database';
-import { searchNames } from '@snipstow/dev/itemTesting';
+import { searchNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { discardItem } from './removeItems';
 import { addTagToItems, deleteTag, removeTagFromItems, renameTag } from './tags';

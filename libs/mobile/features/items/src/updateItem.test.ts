@@ -1,6 +1,6 @@
 import { resolveImagePath } from '@snipstow/core';
 import { findItem } from '@snipstow/database';
-import { insertNestedItems } from '@snipstow/dev/itemTesting';
+import { insertNestedItems } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem, insertItemWithImages } from '@snipstow/dev/testing';
 import { markItemSeen } from './lastSeen';
 import { updateItem } from './updateItem';

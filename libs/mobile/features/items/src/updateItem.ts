@@ -25,7 +25,7 @@ export interface UpdateResult {
 
 const fieldChangesSchema = itemFieldsSchema.partial();
 
-export async function updateItemInTransaction(
+async function updateItemInTransaction(
   services: ItemServices,
   transaction: SqlExecutor,
   itemId: string,

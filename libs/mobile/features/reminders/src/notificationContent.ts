@@ -1,4 +1,4 @@
-import type { ScheduledNotification } from '@snipstow/core';
+import { getItemName, type ScheduledNotification } from '@snipstow/core';
 import type { UpcomingReminder } from '@snipstow/database';
 import { countDaysBetween } from '@snipstow/domain';
 import type { TFunction } from 'i18next';
@@ -20,7 +20,7 @@ export function getNotificationContent(
 ): NotificationContent {
   const names = reminders
     .slice(0, MAX_LISTED_NAME_COUNT)
-    .map((reminder) => reminder.itemName || t('items.untitled'))
+    .map((reminder) => getItemName(t, { name: reminder.itemName }))
     .join(t('reminders.notification.nameSeparator'));
 
   const [reminder] = reminders;

@@ -10,7 +10,7 @@ import {
   countDaysBetween,
   getFireTime,
   getNextFireDate,
-  type CalendarDate,
+  type LocalDate,
   type Timestamp,
 } from '@snipstow/domain';
 
@@ -54,7 +54,7 @@ async function recordDeliveries(
 }
 
 function groupByFireDate(reminders: readonly UpcomingReminder[]): PlannedNotification[] {
-  const fireDates = new Set<CalendarDate>(reminders.map((reminder) => reminder.fireDate));
+  const fireDates = new Set<LocalDate>(reminders.map((reminder) => reminder.fireDate));
   return [...fireDates].map((fireDate) => {
     const fireAt = getFireTime(fireDate);
     return {

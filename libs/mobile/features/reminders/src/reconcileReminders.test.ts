@@ -2,7 +2,7 @@ import {
   insertDatedItems,
   listDeliveredTitles,
   listPendingNotifications,
-} from '@snipstow/dev/expiryTesting';
+} from '@snipstow/dev/testing/expiry';
 import { createTestServices, insertItem, type TestServices } from '@snipstow/dev/testing';
 import { getReminderTime, type Item } from '@snipstow/domain';
 import {

@@ -2,7 +2,7 @@ import {
   insertDatedItems,
   listDeliveredTitles,
   listPendingNotifications,
-} from '@snipstow/dev/expiryTesting';
+} from '@snipstow/dev/testing/expiry';
 import { createFakeNotificationScheduler } from '@snipstow/dev/fakeNotificationScheduler';
 import { createTestServices, insertItem, type TestServices } from '@snipstow/dev/testing';
 import { setTimeZone } from '@snipstow/dev/testing/timeZone';

@@ -1,4 +1,4 @@
-import { insertUnseenItem } from '@snipstow/dev/expiryTesting';
+import { insertUnseenItem } from '@snipstow/dev/testing/expiry';
 import { createTestServices } from '@snipstow/dev/testing';
 import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
 import { markItemSeen } from '@snipstow/feature-items';

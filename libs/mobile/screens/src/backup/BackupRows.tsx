@@ -1,5 +1,5 @@
 import { useSetting, useToday } from '@snipstow/core';
-import { toCalendarDate } from '@snipstow/domain';
+import { toLocalDate } from '@snipstow/domain';
 import { ListRow } from '@snipstow/ui';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
@@ -15,7 +15,7 @@ export function BackupRows(): React.JSX.Element {
   const exportStatus =
     lastExportedAt === null
       ? t('backup.neverExported')
-      : t('backup.lastExported', { date: formatShortDate(toCalendarDate(lastExportedAt), today) });
+      : t('backup.lastExported', { date: formatShortDate(toLocalDate(lastExportedAt), today) });
 
   return (
     <>

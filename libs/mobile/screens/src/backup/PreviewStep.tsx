@@ -1,4 +1,5 @@
-import { toCalendarDate } from '@snipstow/domain';
+import { getItemName } from '@snipstow/core';
+import { toLocalDate } from '@snipstow/domain';
 import type { BackupFlow, RestorePreview } from '@snipstow/feature-backup';
 import { useFileCleanupQuery } from '@snipstow/feature-items';
 import { Banner, Button, ListGroup, SwitchRow, Text } from '@snipstow/ui';
@@ -8,7 +9,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../format/dates';
-import { getItemName } from '../format/itemText';
 import { CountRows } from './CountRows';
 import { StepHeading } from './StepHeading';
 import { ThumbnailRow } from './ThumbnailRow';
@@ -46,7 +46,7 @@ export function PreviewStep({ flow, preview }: PreviewStepProps): React.JSX.Elem
     <>
       <ThumbnailRow thumbPaths={preview.sampleThumbPaths} />
       <StepHeading
-        title={t('backup.preview.title', { date: formatDate(toCalendarDate(preview.exportedAt)) })}
+        title={t('backup.preview.title', { date: formatDate(toLocalDate(preview.exportedAt)) })}
         message={describeContents(t, preview)}
       />
       {(preview.itemCount > 0 || hasDifferentSettings) && (

@@ -1,6 +1,5 @@
-import { spacing, Text } from '@snipstow/ui';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { spacing, Text, useAnnouncement } from '@snipstow/ui';
+import { StyleSheet, View } from 'react-native';
 
 export interface StepHeadingProps {
   title: string;
@@ -9,9 +8,7 @@ export interface StepHeadingProps {
 
 /** Announces its title, because steps replace each other inside one open sheet. */
 export function StepHeading({ title, message }: StepHeadingProps): React.JSX.Element {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.heading}>

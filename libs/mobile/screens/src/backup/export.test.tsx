@@ -1,16 +1,11 @@
 import { pauseDatabase } from '@snipstow/dev/backup/backupTesting';
 import { readManifest } from '@snipstow/dev/backup/zipEditing';
 import { createTestServices, insertItemWithImages } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import { completeAnimations, pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 let services;
 let user;
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-  await completeAnimations();
-}
 
 beforeEach(async () => {
   services = await createTestServices();
@@ -20,7 +15,7 @@ beforeEach(async () => {
 });
 
 it('sends the backup to the share sheet', async () => {
-  await pressButton('Export backup, Not exported yet');
+  await pressButtons(user, 'Export backup, Not exported yet');
 
   expect(screen.getByText('Snipstow-2026-06-15.zip')).toBeOnTheScreen();
   expect(readManifest(services.shareSheet.sharedFiles[0].bytes).items).toMatchObject([
@@ -29,8 +24,8 @@ it('sends the backup to the share sheet', async () => {
 });
 
 it('shows the date of the last export', async () => {
-  await pressButton(/^Export backup/);
-  await pressButton('Done');
+  await pressButtons(user, /^Export backup/);
+  await pressButtons(user, 'Done');
 
   expect(screen.getByText('Last exported Jun 15')).toBeOnTheScreen();
 });
@@ -38,7 +33,7 @@ it('shows the date of the last export', async () => {
 it('records no export when the share sheet is dismissed', async () => {
   services.shareSheet.setResult('dismissed');
 
-  await pressButton(/^Export backup/);
+  await pressButtons(user, /^Export backup/);
 
   expect(screen.getByRole('heading', { name: "Your backup isn't saved yet" })).toBeOnTheScreen();
   expect(services.settingsStore.getState().lastExportedAt).toBeNull();
@@ -46,10 +41,10 @@ it('records no export when the share sheet is dismissed', async () => {
 
 it('reopens a dismissed share sheet', async () => {
   services.shareSheet.setResult('dismissed');
-  await pressButton(/^Export backup/);
+  await pressButtons(user, /^Export backup/);
   services.shareSheet.setResult('shared');
 
-  await pressButton('Save or share');
+  await pressButtons(user, 'Save or share');
 
   expect(screen.getByRole('heading', { name: 'Backup exported' })).toBeOnTheScreen();
 });
@@ -58,7 +53,7 @@ it('shows progress while it runs', async () => {
   await completeAnimations();
   pauseDatabase(services);
 
-  await pressButton(/^Export backup/);
+  await pressButtons(user, /^Export backup/);
 
   expect(screen.getByRole('progressbar', { name: 'Packing your backup' })).toBeOnTheScreen();
 });
@@ -66,9 +61,9 @@ it('shows progress while it runs', async () => {
 it('shares nothing after Cancel', async () => {
   await completeAnimations();
   const resumeDatabase = pauseDatabase(services);
-  await pressButton(/^Export backup/);
+  await pressButtons(user, /^Export backup/);
 
-  await pressButton('Cancel');
+  await pressButtons(user, 'Cancel');
   resumeDatabase();
 
   expect(await screen.findByText('Export cancelled')).toBeOnTheScreen();
@@ -78,17 +73,17 @@ it('shares nothing after Cancel', async () => {
 it('says how much space is missing', async () => {
   services.fileStore.setFreeByteCount(0);
 
-  await pressButton(/^Export backup/);
+  await pressButtons(user, /^Export backup/);
 
   expect(screen.getByText(/Free up \d+ KB, then try again/)).toBeOnTheScreen();
 });
 
 it('exports on Try again after a failure', async () => {
   services.fileStore.setFreeByteCount(0);
-  await pressButton(/^Export backup/);
+  await pressButtons(user, /^Export backup/);
   services.fileStore.setFreeByteCount(1_000_000);
 
-  await pressButton('Try again');
+  await pressButtons(user, 'Try again');
 
   expect(services.shareSheet.sharedFiles).toHaveLength(1);
 });

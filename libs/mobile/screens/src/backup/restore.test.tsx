@@ -5,9 +5,9 @@ import {
   createZip,
   removeEntries,
 } from '@snipstow/dev/backup/zipEditing';
-import { listChildNames } from '@snipstow/dev/itemTesting';
+import { listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem, insertItemWithImages } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import { pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { listImagePaths } from '@snipstow/domain';
 import { deleteItems } from '@snipstow/feature-items';
 import { screen } from '@testing-library/react-native';
@@ -18,14 +18,9 @@ let zipBytes;
 let services;
 let user;
 
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-  await completeAnimations();
-}
-
 async function pickFile(bytes) {
   services.documentPicker.enqueueFile(bytes);
-  await pressButton('Restore from backup');
+  await pressButtons(user, 'Restore from backup');
 }
 
 beforeEach(async () => {
@@ -57,8 +52,8 @@ describe('on first launch', () => {
   it('shows the restored items in the archive', async () => {
     await pickFile(zipBytes);
 
-    await pressButton('Restore');
-    await pressButton('Done');
+    await pressButtons(user, 'Restore');
+    await pressButtons(user, 'Done');
 
     expect(screen.getByRole('button', { name: /^Aspirin/ })).toBeOnTheScreen();
   });
@@ -66,7 +61,7 @@ describe('on first launch', () => {
   it('applies the settings of the backup', async () => {
     await pickFile(zipBytes);
 
-    await pressButton('Restore');
+    await pressButtons(user, 'Restore');
 
     expect(services.settingsStore.getState().attentionThreshold).toBe(45);
   });
@@ -74,7 +69,7 @@ describe('on first launch', () => {
   it('schedules the reminders of the restored items', async () => {
     await pickFile(zipBytes);
 
-    await pressButton('Restore');
+    await pressButtons(user, 'Restore');
 
     expect(services.notificationScheduler.listPending()).toMatchObject([
       { fireAt: new Date(2026, 5, 18, 9).getTime() },
@@ -84,13 +79,13 @@ describe('on first launch', () => {
   it('gives the count of items whose photo is missing', async () => {
     await pickFile(removeEntries(zipBytes, listImagePaths(aspirin)));
 
-    await pressButton('Restore');
+    await pressButtons(user, 'Restore');
 
     expect(screen.getByText(/^1 item came back without its photo/)).toBeOnTheScreen();
   });
 
   it('closes the sheet when the file picker is cancelled', async () => {
-    await pressButton('Restore from backup');
+    await pressButtons(user, 'Restore from backup');
 
     expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
   });
@@ -98,7 +93,7 @@ describe('on first launch', () => {
   it('deletes the extracted files when the preview is cancelled', async () => {
     await pickFile(zipBytes);
 
-    await pressButton('Cancel');
+    await pressButtons(user, 'Cancel');
 
     expect(services.fileStore.listFilePaths('/cache')).toEqual([]);
   });
@@ -106,9 +101,9 @@ describe('on first launch', () => {
   it('restores nothing when it is cancelled while running', async () => {
     await pickFile(zipBytes);
     const resumeDatabase = pauseDatabase(services);
-    await pressButton('Restore');
+    await pressButtons(user, 'Restore');
 
-    await pressButton('Cancel');
+    await pressButtons(user, 'Cancel');
     resumeDatabase();
 
     expect(await screen.findByText('Restore cancelled. Nothing was changed.')).toBeOnTheScreen();
@@ -140,7 +135,7 @@ describe('on first launch', () => {
     await pickFile(zipBytes.slice(0, 200));
     services.documentPicker.enqueueFile(zipBytes);
 
-    await pressButton('Choose a file');
+    await pressButtons(user, 'Choose a file');
 
     expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
   });
@@ -157,7 +152,7 @@ describe('in Settings, after an item and a setting changed', () => {
   });
 
   it('leaves the deleted item deleted by default', async () => {
-    await pressButton('Restore');
+    await pressButtons(user, 'Restore');
 
     expect(await listChildNames(services, null)).toEqual(['Box']);
   });
@@ -165,14 +160,14 @@ describe('in Settings, after an item and a setting changed', () => {
   it('brings the deleted item back on request', async () => {
     await user.press(screen.getByRole('switch', { name: 'Bring back deleted items, Aspirin' }));
 
-    await pressButton('Restore');
+    await pressButtons(user, 'Restore');
 
     expect(screen.getByRole('heading', { name: '1 item restored' })).toBeOnTheScreen();
     expect(await listChildNames(services, null)).toEqual(['Aspirin', 'Box']);
   });
 
   it('keeps the current settings by default', async () => {
-    await pressButton('Restore');
+    await pressButtons(user, 'Restore');
 
     expect(services.settingsStore.getState().attentionThreshold).toBe(80);
   });

@@ -1,12 +1,9 @@
 import { listDrafts } from '@snipstow/database';
-import { pressControl, renderCamera } from '@snipstow/dev/capture/screenSteps';
-import {
-  createCaptureTestServices,
-  insertFillerItems,
-  listCapturedItems,
-} from '@snipstow/dev/capture/testing';
+import { renderCamera } from '@snipstow/dev/capture/screenSteps';
+import { createCaptureTestServices, listCapturedItems } from '@snipstow/dev/capture/testing';
 import { createTestPhoto } from '@snipstow/dev/testing';
-import { completeAnimations } from '@snipstow/dev/testing/screens';
+import { fillArchive } from '@snipstow/dev/testing/items';
+import { completeAnimations, pressControl } from '@snipstow/dev/testing/screens';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 let services;
@@ -65,7 +62,7 @@ it('stays on the camera when the library is cancelled', async () => {
 });
 
 it('shows the remaining count from 150 items', async () => {
-  await insertFillerItems(services, 150);
+  await fillArchive(services, 150);
 
   await renderCamera(services);
 

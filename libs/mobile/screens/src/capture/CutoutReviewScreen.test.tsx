@@ -1,11 +1,11 @@
-import { pressControl, renderCamera, saveReviewedPhoto } from '@snipstow/dev/capture/screenSteps';
+import { renderCamera, saveReviewedPhoto } from '@snipstow/dev/capture/screenSteps';
 import {
   createCaptureTestServices,
   hasWhiteOutline,
   listCapturedItems,
 } from '@snipstow/dev/capture/testing';
 import { createTestPhoto, createTestServices, relaunchServices } from '@snipstow/dev/testing';
-import { renderApp } from '@snipstow/dev/testing/screens';
+import { pressControl, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 let services;

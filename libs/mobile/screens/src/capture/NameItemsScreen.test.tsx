@@ -1,6 +1,6 @@
-import { pressControl, renderBatchCamera } from '@snipstow/dev/capture/screenSteps';
+import { renderBatchCamera } from '@snipstow/dev/capture/screenSteps';
 import { createCaptureTestServices, listCapturedItems } from '@snipstow/dev/capture/testing';
-import { completeAnimations } from '@snipstow/dev/testing/screens';
+import { completeAnimations, pressControl } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 let services;

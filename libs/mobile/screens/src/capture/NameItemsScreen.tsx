@@ -31,7 +31,7 @@ export function NameItemsScreen({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const returnToContainer = useReturnToContainer();
-  // The picture, the field and the buttons all fit above the keyboard.
+  // The thumbnail, the field and the buttons all fit above the keyboard.
   const imageSize = useIsShortScreen() ? 112 : 200;
   const pass = useNamingPass();
   const leaveConfirmation = useLeaveConfirmation(pass.hasUnsavedInput);

@@ -1,11 +1,11 @@
-import { pressControl, renderCamera } from '@snipstow/dev/capture/screenSteps';
+import { renderCamera } from '@snipstow/dev/capture/screenSteps';
 import {
   createCaptureTestServices,
-  insertFillerItems,
   listCapturedItems,
   listUnreferencedFiles,
 } from '@snipstow/dev/capture/testing';
-import { completeAnimations } from '@snipstow/dev/testing/screens';
+import { fillArchive } from '@snipstow/dev/testing/items';
+import { completeAnimations, pressControl } from '@snipstow/dev/testing/screens';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 let services;
@@ -56,7 +56,7 @@ it('keeps the photo when the user cancels and then keeps editing', async () => {
 });
 
 it('shows the upgrade prompt when the limit was reached after the shot', async () => {
-  await act(() => insertFillerItems(services, 200));
+  await act(() => fillArchive(services, 200));
 
   await pressControl(user, 'Save');
 

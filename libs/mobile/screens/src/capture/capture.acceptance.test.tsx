@@ -1,7 +1,7 @@
-import { pressControl, renderCamera, saveReviewedPhoto } from '@snipstow/dev/capture/screenSteps';
+import { renderCamera, saveReviewedPhoto } from '@snipstow/dev/capture/screenSteps';
 import { hasWhiteOutline, listCapturedItems } from '@snipstow/dev/capture/testing';
 import { createTestPhoto, createTestServices, insertItem } from '@snipstow/dev/testing';
-import { renderApp } from '@snipstow/dev/testing/screens';
+import { pressControl, renderApp } from '@snipstow/dev/testing/screens';
 import { screen, within } from '@testing-library/react-native';
 
 it('acceptance check 2: a photographed mug appears at the root as an outlined cutout', async () => {

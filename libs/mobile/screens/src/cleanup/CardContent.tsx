@@ -1,4 +1,5 @@
-import { toCalendarDate } from '@snipstow/domain';
+import { formatShortPath, getItemName } from '@snipstow/core';
+import { toLocalDate } from '@snipstow/domain';
 import type { CleanupCard } from '@snipstow/feature-cleanup';
 import { Pill, spacing, Text, useIsShortScreen } from '@snipstow/ui';
 import { useState } from 'react';
@@ -7,18 +8,17 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ExpiryPill } from '../components/ExpiryPill';
 import { ItemImage } from '../components/ItemImage';
 import { formatDate } from '../format/dates';
-import { formatShortPath, getItemName } from '../format/itemText';
 
 export interface CardContentProps {
   card: CleanupCard;
 }
 
-/** An item and why it is offered. The picture takes the space that the text leaves. */
+/** An item and why it is offered. The thumbnail takes the space that the text leaves. */
 export function CardContent({ card }: CardContentProps): React.JSX.Element {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const [imageSize, setImageSize] = useState(0);
-  const lastSeenDate = formatDate(toCalendarDate(card.lastSeenAt));
+  const lastSeenDate = formatDate(toLocalDate(card.lastSeenAt));
 
   return (
     <ScrollView
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, padding: 20 },
   compactContent: { gap: 6, padding: spacing.md },
   imageArea: { flexGrow: 1, minHeight: 96 },
-  // Out of the flow, so that the picture's size cannot change the area that it was measured from.
+  // Out of the flow, so that the thumbnail's size cannot change the area that it was measured from.
   image: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

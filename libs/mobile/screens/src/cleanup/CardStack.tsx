@@ -1,3 +1,4 @@
+import { getItemName } from '@snipstow/core';
 import type { CleanupAction, CleanupCard, Decision } from '@snipstow/feature-cleanup';
 import { useRemovalSummaryMutation } from '@snipstow/feature-items';
 import { spacing, useIsShortScreen } from '@snipstow/ui';
@@ -5,7 +6,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { DestinationPickerSheet } from '../destinationPicker/DestinationPickerSheet';
-import { getItemName } from '../format/itemText';
 import { RemovalDialog } from '../removal/RemovalDialog';
 import { ActionButtons } from './ActionButtons';
 import { StackCard } from './StackCard';

@@ -1,9 +1,13 @@
 import { findItem } from '@snipstow/database';
-import { insertRepairedItem, insertUnseenItem } from '@snipstow/dev/expiryTesting';
-import { applyRemoteEdit, listChildNames } from '@snipstow/dev/itemTesting';
-import { openTab, pressButtons } from '@snipstow/dev/settingsTesting';
+import { insertRepairedItem, insertUnseenItem } from '@snipstow/dev/testing/expiry';
+import { applyRemoteEdit, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem, type TestServices } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import {
+  completeAnimations,
+  openTab,
+  pressButtons,
+  renderApp,
+} from '@snipstow/dev/testing/screens';
 import type { Item } from '@snipstow/domain';
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';

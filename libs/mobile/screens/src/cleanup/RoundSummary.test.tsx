@@ -1,8 +1,7 @@
 import { countDiscardedItems } from '@snipstow/database';
-import { insertUnseenItem } from '@snipstow/dev/expiryTesting';
-import { openTab, pressButtons } from '@snipstow/dev/settingsTesting';
+import { insertUnseenItem } from '@snipstow/dev/testing/expiry';
 import { createTestServices, type TestServices } from '@snipstow/dev/testing';
-import { renderApp } from '@snipstow/dev/testing/screens';
+import { openTab, pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 let services: TestServices;

@@ -1,7 +1,6 @@
-import { insertUnseenItem } from '@snipstow/dev/expiryTesting';
-import { openTab, pressButtons } from '@snipstow/dev/settingsTesting';
+import { insertUnseenItem } from '@snipstow/dev/testing/expiry';
 import { createTestServices } from '@snipstow/dev/testing';
-import { renderApp } from '@snipstow/dev/testing/screens';
+import { openTab, pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 async function renderCleanup() {

@@ -1,9 +1,9 @@
+import { getItemName } from '@snipstow/core';
 import type { PathSegment } from '@snipstow/domain';
 import { getVerticalHitSlop, Icon, radii, spacing, Text, Touchable } from '@snipstow/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getItemName } from '../format/itemText';
 
 const SEGMENT_HEIGHT = 30;
 

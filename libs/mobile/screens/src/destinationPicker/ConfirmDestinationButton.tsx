@@ -1,7 +1,7 @@
+import { getItemName } from '@snipstow/core';
 import { useItemDetailQuery } from '@snipstow/feature-items';
 import { Button, Footer } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
-import { getItemName } from '../format/itemText';
 
 export interface ConfirmDestinationButtonProps {
   /** `current` means that the items are already at the destination. */

@@ -1,7 +1,7 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import type { LocatedItem, MovedSubtrees } from '@snipstow/domain';
-import { useContainersQuery, type ItemScope } from '@snipstow/feature-items';
+import { useContainersQuery, type ContainerScope } from '@snipstow/feature-items';
 import { ListGroup, spacing, Text } from '@snipstow/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { QueryBoundary } from '../components/QueryBoundary';
 import { ContainerRow, TopLevelRow } from './ContainerRow';
 
 export interface ContainerListProps {
-  scope: ItemScope;
+  scope: ContainerScope;
   header: ReactNode;
   subtrees: MovedSubtrees;
   selectedId: string | null;
@@ -29,7 +29,7 @@ export function ContainerList({
   const { t } = useTranslation();
   const containersQuery = useContainersQuery(scope);
   const SheetScrollView = useBottomSheetScrollableCreator();
-  const isSearch = 'search' in scope;
+  const isSearch = 'text' in scope;
   const isTopLevel = !isSearch && scope.parentId === null;
 
   return (

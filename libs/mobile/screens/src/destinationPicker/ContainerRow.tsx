@@ -1,3 +1,4 @@
+import { formatShortPath, getItemName } from '@snipstow/core';
 import {
   findMoveViolation,
   toDestination,
@@ -9,7 +10,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemImage } from '../components/ItemImage';
-import { formatShortPath, getItemName } from '../format/itemText';
 
 const IMAGE_SIZE = 48;
 

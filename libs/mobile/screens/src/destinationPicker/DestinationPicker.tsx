@@ -1,6 +1,5 @@
-import { useAttentionCriteria } from '@snipstow/core';
-import { NO_FILTERS, type LocatedItem } from '@snipstow/domain';
-import { useItemDetailQuery, type ItemScope, type MoveSource } from '@snipstow/feature-items';
+import type { LocatedItem } from '@snipstow/domain';
+import { useItemDetailQuery, type MoveSource } from '@snipstow/feature-items';
 import { SearchField, spacing, Text } from '@snipstow/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,6 @@ import { ConfirmDestinationButton } from './ConfirmDestinationButton';
 import { ContainerList } from './ContainerList';
 import { DestinationShortcuts } from './DestinationShortcuts';
 import { NewContainerForm, type NewContainerDefaults } from './NewContainerForm';
-
-const CONTAINER_FILTERS = { ...NO_FILTERS, containersOnly: true };
 
 export interface PickerOptions {
   /** `move` acts at once. `choose` fills in a form. */
@@ -37,16 +34,13 @@ export function DestinationPicker({
   onSelect,
 }: DestinationPickerProps): React.JSX.Element {
   const { t } = useTranslation();
-  const criteria = useAttentionCriteria();
   const [text, setText] = useState('');
   const [levelId, setLevelId] = useState(initialParentId);
   const [selectedId, setSelectedId] = useState(initialParentId);
   const [isCreating, setIsCreating] = useState(false);
   const { data: level } = useItemDetailQuery(levelId);
   const isSearching = text.trim() !== '';
-  const scope: ItemScope = isSearching
-    ? { search: { ...criteria, text, filters: CONTAINER_FILTERS, sortOrder: 'name' } }
-    : { parentId: levelId };
+  const scope = isSearching ? { text } : { parentId: levelId };
 
   function openLevel(containerId: string | null): void {
     setText('');

@@ -1,3 +1,4 @@
+import { getItemName } from '@snipstow/core';
 import { findMoveViolation, toDestination, type MovedSubtrees } from '@snipstow/domain';
 import { useRecentDestinationsQuery } from '@snipstow/feature-items';
 import { Chip, ChipRow } from '@snipstow/ui';
@@ -5,7 +6,6 @@ import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { ItemImage } from '../components/ItemImage';
-import { getItemName } from '../format/itemText';
 
 export interface DestinationShortcutsProps {
   excludedId: string | null;

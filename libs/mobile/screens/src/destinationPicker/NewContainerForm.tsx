@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@snipstow/core';
+import { getErrorMessage, getItemName } from '@snipstow/core';
 import {
   findMoveViolation,
   MAX_NAME_LENGTH,
@@ -10,7 +10,6 @@ import { useCreateItemMutation, useItemDetailQuery } from '@snipstow/feature-ite
 import { Banner, Button, SheetContent, TextField } from '@snipstow/ui';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getItemName } from '../format/itemText';
 import { getLengthFeedback } from '../format/lengthFeedback';
 
 export interface NewContainerDefaults {

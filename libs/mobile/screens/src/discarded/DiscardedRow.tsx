@@ -1,4 +1,4 @@
-import { useToday } from '@snipstow/core';
+import { getItemName, useToday } from '@snipstow/core';
 import type { Item } from '@snipstow/domain';
 import { Chip, IconButton, ListRow, spacing } from '@snipstow/ui';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemImage } from '../components/ItemImage';
 import { formatRelativeDate } from '../format/dates';
-import { getItemName } from '../format/itemText';
 
 export interface DiscardedRowProps {
   item: Item;

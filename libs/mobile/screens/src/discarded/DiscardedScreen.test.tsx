@@ -1,7 +1,7 @@
 import { countActiveItems, countDiscardedItems } from '@snipstow/database';
-import { insertNestedItems, listChildNames } from '@snipstow/dev/itemTesting';
-import { fillArchive, pressButtons, renderSettings } from '@snipstow/dev/settingsTesting';
+import { fillArchive, insertNestedItems, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItemWithImages } from '@snipstow/dev/testing';
+import { pressButtons, renderSettings } from '@snipstow/dev/testing/screens';
 import { discardItem, PAGE_SIZE } from '@snipstow/feature-items';
 import { screen } from '@testing-library/react-native';
 

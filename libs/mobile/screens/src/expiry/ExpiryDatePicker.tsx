@@ -1,5 +1,5 @@
 import { useServices, useToday } from '@snipstow/core';
-import type { CalendarDate } from '@snipstow/domain';
+import type { LocalDate } from '@snipstow/domain';
 import { Button, Chip, ChipGroup, useTheme } from '@snipstow/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,8 @@ const MODES = ['month', 'day'] as const;
 
 export interface ExpiryDatePickerProps {
   /** Where the platform's picker opens. Null is today. */
-  initialDate: CalendarDate | null;
-  onSelect: (expiryDate: CalendarDate) => void;
+  initialDate: LocalDate | null;
+  onSelect: (expiryDate: LocalDate) => void;
 }
 
 /** Picks a month and year, or a day on the platform's picker. It goes in a `SheetContent`. */
@@ -25,7 +25,7 @@ export function ExpiryDatePicker({
   const today = useToday();
   const [mode, setMode] = useState<(typeof MODES)[number]>('month');
   // The inline calendar also reports each turn of its month wheel, so its date needs confirming.
-  const [calendarDate, setCalendarDate] = useState(initialDate ?? today);
+  const [localDate, setLocalDate] = useState(initialDate ?? today);
   const isCalendarInline = mode === 'day' && expiryDateInput.presentation === 'inline';
 
   return (
@@ -43,18 +43,18 @@ export function ExpiryDatePicker({
       </ChipGroup>
       {mode === 'day' && (
         <expiryDateInput.View
-          value={calendarDate}
+          value={localDate}
           accessibilityLabel={t('reminders.picker.title')}
           colorScheme={colorScheme}
           accentColor={colors.link}
-          onChange={isCalendarInline ? setCalendarDate : onSelect}
+          onChange={isCalendarInline ? setLocalDate : onSelect}
           onDismiss={() => setMode('month')}
         />
       )}
       {isCalendarInline ? (
         <Button
-          label={t('reminders.picker.confirm', { date: formatDate(calendarDate) })}
-          onPress={() => onSelect(calendarDate)}
+          label={t('reminders.picker.confirm', { date: formatDate(localDate) })}
+          onPress={() => onSelect(localDate)}
         />
       ) : (
         <MonthYearPicker onSelect={onSelect} />

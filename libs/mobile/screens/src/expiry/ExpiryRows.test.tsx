@@ -1,13 +1,12 @@
 import { findItem } from '@snipstow/database';
-import { listPendingNotifications } from '@snipstow/dev/expiryTesting';
-import { pressButtons } from '@snipstow/dev/settingsTesting';
+import { listPendingNotifications } from '@snipstow/dev/testing/expiry';
 import {
   createFakeExpiryDateInput,
   createTestServices,
   insertItem,
   type TestServices,
 } from '@snipstow/dev/testing';
-import { renderApp } from '@snipstow/dev/testing/screens';
+import { pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import type { Item } from '@snipstow/domain';
 import { createReminderReconciler } from '@snipstow/feature-reminders';
 import { fireEvent, screen } from '@testing-library/react-native';

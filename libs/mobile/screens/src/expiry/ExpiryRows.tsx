@@ -1,5 +1,5 @@
 import { useServices } from '@snipstow/core';
-import type { CalendarDate, ExpiryFields, Item } from '@snipstow/domain';
+import type { LocalDate, ExpiryFields, Item } from '@snipstow/domain';
 import { Button, ListRow, Sheet, SheetContent } from '@snipstow/ui';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
@@ -11,7 +11,7 @@ import { ReminderRow } from './ReminderRow';
 export interface ExpiryRowsProps extends ExpiryFields {
   /** The stored item, when editing. */
   item: Item | undefined;
-  onExpiryDateChange: (expiryDate: CalendarDate | null) => void;
+  onExpiryDateChange: (expiryDate: LocalDate | null) => void;
   onLeadDaysChange: (leadDays: number) => void;
 }
 
@@ -26,7 +26,7 @@ export function ExpiryRows({
   const { haptics } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function selectDate(date: CalendarDate | null): void {
+  function selectDate(date: LocalDate | null): void {
     haptics.playEffect('selection');
     setIsPickerOpen(false);
     onExpiryDateChange(date);
@@ -57,8 +57,8 @@ export function ExpiryRows({
 }
 
 interface ExpirySheetContentProps {
-  expiryDate: CalendarDate | null;
-  onSelect: (expiryDate: CalendarDate | null) => void;
+  expiryDate: LocalDate | null;
+  onSelect: (expiryDate: LocalDate | null) => void;
 }
 
 function ExpirySheetContent({ expiryDate, onSelect }: ExpirySheetContentProps): React.JSX.Element {

@@ -1,5 +1,5 @@
 import { useToday } from '@snipstow/core';
-import { getMonthEnd, parseCalendarDate, type CalendarDate } from '@snipstow/domain';
+import { getMonthEnd, parseLocalDate, type LocalDate } from '@snipstow/domain';
 import { Text } from '@snipstow/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { ChoiceGrid, type Choice } from './ChoiceGrid';
 const YEAR_OFFSETS = [-2, -1, 0, 1, 2, 3, 4, 5];
 
 export interface MonthYearPickerProps {
-  onSelect: (date: CalendarDate) => void;
+  onSelect: (date: LocalDate) => void;
 }
 
 function listMonthChoices(): Choice[] {
@@ -26,9 +26,9 @@ function listMonthChoices(): Choice[] {
   });
 }
 
-function listYearChoices(today: CalendarDate): Choice[] {
+function listYearChoices(today: LocalDate): Choice[] {
   return YEAR_OFFSETS.map((offset) => {
-    const year = parseCalendarDate(today).getFullYear() + offset;
+    const year = parseLocalDate(today).getFullYear() + offset;
     return { value: year, label: String(year) };
   });
 }

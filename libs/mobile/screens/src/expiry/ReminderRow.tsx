@@ -1,5 +1,5 @@
 import { useServices, useToday } from '@snipstow/core';
-import { getReminderTime, toCalendarDate, type CalendarDate } from '@snipstow/domain';
+import { getReminderTime, toLocalDate, type LocalDate } from '@snipstow/domain';
 import { useNotificationPermissionQuery, usePastRemindersQuery } from '@snipstow/feature-reminders';
 import { ListRow, spacing } from '@snipstow/ui';
 import Bell from 'lucide-react-native/icons/bell';
@@ -11,7 +11,7 @@ import { LeadDaysChoices, LeadDaysStepper, type LeadDaysControlProps } from './l
 
 export interface ReminderRowProps extends LeadDaysControlProps {
   itemId: string | undefined;
-  expiryDate: CalendarDate;
+  expiryDate: LocalDate;
 }
 
 /** Sets the lead days, and shows when the reminder fires. */
@@ -37,7 +37,7 @@ export function ReminderRow({
     const fireAt = getReminderTime(expiryDate, leadDays, clock.getTime());
     return t('reminders.form.reminderTime', {
       // The row above already shows the year of a future expiry date.
-      date: formatShortDate(toCalendarDate(fireAt), expiryDate > today ? expiryDate : today),
+      date: formatShortDate(toLocalDate(fireAt), expiryDate > today ? expiryDate : today),
       time: formatTime(fireAt),
     });
   }

@@ -1,7 +1,6 @@
-import { listPendingNotifications } from '@snipstow/dev/expiryTesting';
-import { pressButtons } from '@snipstow/dev/settingsTesting';
+import { listPendingNotifications } from '@snipstow/dev/testing/expiry';
 import { createFakeExpiryDateInput, createTestServices, insertItem } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import { completeAnimations, pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 

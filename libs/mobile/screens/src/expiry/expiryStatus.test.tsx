@@ -1,7 +1,6 @@
-import { insertUnseenItem } from '@snipstow/dev/expiryTesting';
-import { pressButtons } from '@snipstow/dev/settingsTesting';
+import { insertUnseenItem } from '@snipstow/dev/testing/expiry';
 import { createTestServices, type TestServices } from '@snipstow/dev/testing';
-import { advanceTimers, renderApp } from '@snipstow/dev/testing/screens';
+import { advanceTimers, pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { screen, within } from '@testing-library/react-native';
 
 let services: TestServices;

@@ -1,9 +1,4 @@
-import {
-  countDaysBetween,
-  toCalendarDate,
-  type CalendarDate,
-  type Timestamp,
-} from '@snipstow/domain';
+import { countDaysBetween, toLocalDate, type LocalDate, type Timestamp } from '@snipstow/domain';
 import type { TFunction } from 'i18next';
 
 // Creating a formatter is slow on Hermes, so each is created once, for the device's locale. They
@@ -24,12 +19,12 @@ const RELATIVE_UNITS = [
   { unit: 'days', dayCount: 1 },
 ] as const;
 
-export function formatDate(date: CalendarDate): string {
+export function formatDate(date: LocalDate): string {
   return DATE_FORMAT.format(new Date(date));
 }
 
 /** Omits the year if it is the current one. */
-export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
   const utcDate = new Date(date);
   const isCurrentYear = utcDate.getUTCFullYear() === new Date(today).getUTCFullYear();
   return (isCurrentYear ? MONTH_DAY_FORMAT : DATE_FORMAT).format(utcDate);
@@ -41,8 +36,8 @@ export function formatTime(instant: Timestamp): string {
 }
 
 /** Uses the largest unit of which at least two have passed, as in "3 weeks ago". */
-export function formatRelativeDate(t: TFunction, instant: Timestamp, today: CalendarDate): string {
-  const elapsedDays = countDaysBetween(toCalendarDate(instant), today);
+export function formatRelativeDate(t: TFunction, instant: Timestamp, today: LocalDate): string {
+  const elapsedDays = countDaysBetween(toLocalDate(instant), today);
   for (const { unit, dayCount } of RELATIVE_UNITS) {
     const count = Math.floor(elapsedDays / dayCount);
     if (count >= 2) return t(`common.relativeDate.${unit}`, { count });

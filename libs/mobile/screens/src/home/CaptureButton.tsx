@@ -1,12 +1,4 @@
-import {
-  durationsMs,
-  Icon,
-  shadows,
-  spacing,
-  Touchable,
-  useFontScale,
-  useTheme,
-} from '@snipstow/ui';
+import { durationsMs, Icon, shadows, spacing, Touchable, useTheme } from '@snipstow/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,7 +9,6 @@ import { useStartCapture } from '../capture/useStartCapture';
 
 const SIZE = 60;
 const BORDER_RADIUS = 20;
-const SNACKBAR_CLEARANCE = 56;
 
 /** The space that a list leaves below its last row, so that the button covers nothing. */
 export const CAPTURE_BUTTON_CLEARANCE = SIZE + spacing.xl;
@@ -26,9 +17,9 @@ export function CaptureButton(): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const startCapture = useStartCapture();
-  const fontScale = useFontScale();
-  const hasSnackbar = useStore(useUiStores().snackbarStore, (state) => state.snackbar !== null);
-  const offsetY = hasSnackbar ? -SNACKBAR_CLEARANCE * fontScale : 0;
+  const offsetY = useStore(useUiStores().snackbarStore, ({ snackbar, height }) =>
+    snackbar === null ? 0 : -height,
+  );
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(offsetY, { duration: durationsMs.medium }) }],
   }));

@@ -1,10 +1,10 @@
+import { getItemName } from '@snipstow/core';
 import type { ItemWithPreview } from '@snipstow/domain';
 import { spacing, Text } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ShortExpiryPill } from '../components/ExpiryPill';
 import { ItemImage } from '../components/ItemImage';
-import { getItemName } from '../format/itemText';
 import type { TileProps } from '../itemGrid/ItemGrid';
 import { TileFrame } from '../itemGrid/TileFrame';
 

@@ -1,4 +1,4 @@
-import { useSetting } from '@snipstow/core';
+import { formatShortPath, useSetting } from '@snipstow/core';
 import { useChildrenQuery, type ItemDetail } from '@snipstow/feature-items';
 import { Screen, SectionHeader, spacing, Text } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../components/BackHeader';
 import { QueryBoundary } from '../components/QueryBoundary';
 import { SortButton } from '../components/SortButton';
-import { formatShortPath } from '../format/itemText';
 import { ItemGrid } from '../itemGrid/ItemGrid';
 import { ItemTile } from '../itemGrid/ItemTile';
 import { SelectButton } from '../selection/SelectButton';

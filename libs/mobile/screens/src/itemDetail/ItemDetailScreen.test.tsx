@@ -1,7 +1,7 @@
 import { findItem } from '@snipstow/database';
-import { applyRemoteEdit, insertNestedItems } from '@snipstow/dev/itemTesting';
+import { applyRemoteEdit, insertNestedItems } from '@snipstow/dev/testing/items';
 import { createTestServices } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import { pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { act, screen } from '@testing-library/react-native';
 
 let services, user, closet, box;
@@ -11,9 +11,7 @@ beforeEach(async () => {
   [closet, box] = await insertNestedItems(services, ['Closet', 'Box']);
   services.clock.advanceDays(21);
   user = await renderApp(services);
-  await user.press(await screen.findByRole('button', { name: /^Closet/ }));
-  await user.press(await screen.findByRole('button', { name: 'Box' }));
-  await completeAnimations();
+  await pressButtons(user, /^Closet/, 'Box');
 });
 
 it('invites adding to an empty container', () => {
@@ -31,7 +29,7 @@ it('shows the last-seen date from before it was opened', () => {
 });
 
 it('updates the last-seen text on Mark seen', async () => {
-  await user.press(screen.getByRole('button', { name: 'Mark seen' }));
+  await pressButtons(user, 'Mark seen');
 
   expect(await screen.findByText('Seen just now')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { getItemName } from '@snipstow/core';
 import { getTagColor, getTagId, NO_FILTERS } from '@snipstow/domain';
 import type { ItemDetail } from '@snipstow/feature-items';
 import { Chip, ChipGroup, spacing, Text, useIsLargeText } from '@snipstow/ui';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Breadcrumb } from '../components/Breadcrumb';
 import { ExpiryPill } from '../components/ExpiryPill';
-import { getItemName } from '../format/itemText';
 import { useAppNavigation, useOpenItem } from '../navigation/navigationHooks';
 import { ItemPhotoCard } from './ItemPhotoCard';
 
@@ -17,7 +17,7 @@ export interface ItemSummaryProps {
   lastSeenText: string;
 }
 
-/** The picture is large, unless the item has children, which then need the space. */
+/** The thumbnail is large, unless the item has children, which then need the space. */
 export function ItemSummary({ item, lastSeenText }: ItemSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

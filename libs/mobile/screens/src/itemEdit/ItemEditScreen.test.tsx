@@ -1,7 +1,7 @@
 import { findItem } from '@snipstow/database';
-import { applyRemoteEdit, insertNestedItems } from '@snipstow/dev/itemTesting';
+import { applyRemoteEdit, insertNestedItems } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import { pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { act, screen } from '@testing-library/react-native';
 
 let services, user, socks;
@@ -11,15 +11,11 @@ beforeEach(async () => {
   [, socks] = await insertNestedItems(services, ['Box', 'Socks']);
   await insertItem(services, { name: 'Shelf', tagNames: ['Été'] });
   user = await renderApp(services);
-  await user.press(await screen.findByRole('button', { name: /^Box/ }));
-  await user.press(await screen.findByRole('button', { name: 'Socks' }));
-  await user.press(await screen.findByRole('button', { name: 'Edit' }));
-  await completeAnimations();
+  await pressButtons(user, /^Box/, 'Socks', 'Edit');
 });
 
 async function saveAndReadItem() {
-  await user.press(screen.getByRole('button', { name: 'Save' }));
-  await completeAnimations();
+  await pressButtons(user, 'Save');
   return findItem(services.database, socks.id);
 }
 
@@ -35,7 +31,7 @@ it("returns to the parent's view with the change", async () => {
 it('completes an existing tag from text without accents', async () => {
   await user.paste(screen.getByLabelText('Tags'), 'ete');
 
-  await user.press(screen.getByRole('button', { name: 'Add tag Été' }));
+  await pressButtons(user, 'Add tag Été');
 
   expect(await saveAndReadItem()).toMatchObject({ tagNames: ['Été'] });
 });
@@ -47,9 +43,9 @@ it('saves pasted tags, including the last one that is still text', async () => {
 });
 
 it('offers Undo after a change of location', async () => {
-  await user.press(screen.getByRole('button', { name: 'Location, Box' }));
+  await pressButtons(user, 'Location, Box');
   await user.press(await screen.findByRole('link', { name: 'Go to Archive' }));
-  await user.press(await screen.findByRole('button', { name: 'Choose the top level' }));
+  await pressButtons(user, 'Choose the top level');
 
   await saveAndReadItem();
 
@@ -84,7 +80,7 @@ it('keeps a field that another device changed during editing', async () => {
 });
 
 it('leaves an unchanged form without a question', async () => {
-  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await pressButtons(user, 'Cancel');
 
   expect(await screen.findByRole('heading', { name: 'Socks' })).toBeOnTheScreen();
 });
@@ -94,10 +90,9 @@ it.each([
   ['Leave', 'Socks'],
 ])('answering "%s" when leaving a changed form shows %s', async (answer, expectedHeading) => {
   await user.paste(screen.getByLabelText('Name'), 'Wool socks');
-  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await pressButtons(user, 'Cancel');
 
-  await user.press(await screen.findByRole('button', { name: answer }));
-  await completeAnimations();
+  await pressButtons(user, answer);
 
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { formatShortPath } from '@snipstow/core';
 import { useItemDetailQuery } from '@snipstow/feature-items';
 import { Field, Icon, spacing, Text, Touchable, useFieldFrameStyle } from '@snipstow/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,7 +7,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DestinationPickerSheet } from '../destinationPicker/DestinationPickerSheet';
-import { formatShortPath } from '../format/itemText';
 
 export interface LocationFieldProps {
   /** Undefined for an item that is not saved yet. */

@@ -1,4 +1,4 @@
-import { insertManyItems } from '@snipstow/dev/itemTesting';
+import { insertManyItems } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';

@@ -1,3 +1,4 @@
+import { getItemName } from '@snipstow/core';
 import type { Item } from '@snipstow/domain';
 import { spacing, Text } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { ChildCountPill } from '../components/ChildCountPill';
 import { ShortExpiryPill } from '../components/ExpiryPill';
 import { ItemImage } from '../components/ItemImage';
-import { getItemName } from '../format/itemText';
 import type { TileProps } from './ItemGrid';
 import { TileFrame } from './TileFrame';
 

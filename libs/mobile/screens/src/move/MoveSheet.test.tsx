@@ -1,6 +1,6 @@
-import { insertNestedItems, listChildNames } from '@snipstow/dev/itemTesting';
+import { insertNestedItems, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
-import { advanceTimers, renderApp } from '@snipstow/dev/testing/screens';
+import { advanceTimers, pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 let services, user, shelf;
@@ -10,8 +10,7 @@ beforeEach(async () => {
   [shelf] = await insertNestedItems(services, ['Shelf', 'Vase']);
   await insertItem(services, { name: 'Mug' });
   user = await renderApp(services);
-  await user.press(await screen.findByRole('button', { name: 'Mug' }));
-  await user.press(await screen.findByRole('button', { name: 'Move' }));
+  await pressButtons(user, 'Mug', 'Move');
 });
 
 async function moveToRecentShelf() {
@@ -26,19 +25,19 @@ it('moves with one tap on a recent destination', async () => {
 });
 
 it('moves into a container that the picker creates', async () => {
-  await user.press(await screen.findByRole('button', { name: 'New container' }));
+  await pressButtons(user, 'New container');
   await user.paste(screen.getByLabelText('Container name'), 'Crate');
 
-  await user.press(screen.getByRole('button', { name: 'Create' }));
+  await pressButtons(user, 'Create');
 
   expect(await screen.findByRole('link', { name: 'Go to Crate' })).toBeOnTheScreen();
 });
 
 it('undoes from the snackbar after the screen has closed', async () => {
   await moveToRecentShelf();
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButtons(user, 'Back');
 
-  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButtons(user, 'Undo');
 
   expect(await screen.findByText('1 of 1 restored')).toBeOnTheScreen();
 });
@@ -56,10 +55,9 @@ it.each([
 
 it('disables a batch in the history once it is undone', async () => {
   await moveToRecentShelf();
-  await user.press(screen.getByRole('button', { name: 'Undo' }));
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButtons(user, 'Undo', 'Back');
 
-  await user.press(await screen.findByRole('button', { name: 'Move history' }));
+  await pressButtons(user, 'Move history');
 
   expect(await screen.findByRole('button', { name: 'Undo 1 item to Shelf' })).toBeDisabled();
 });

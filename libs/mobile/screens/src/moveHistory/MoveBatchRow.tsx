@@ -1,10 +1,10 @@
+import { getItemName } from '@snipstow/core';
 import type { HistoryBatch } from '@snipstow/feature-items';
 import { Chip, ListRow } from '@snipstow/ui';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { ItemImage } from '../components/ItemImage';
 import { formatTime } from '../format/dates';
-import { getItemName } from '../format/itemText';
 import { useUndoMove } from '../move/moveFeedback';
 
 export interface MoveBatchRowProps {

@@ -1,5 +1,5 @@
 import { useToday } from '@snipstow/core';
-import { countDaysBetween, toCalendarDate, type CalendarDate } from '@snipstow/domain';
+import { countDaysBetween, toLocalDate, type LocalDate } from '@snipstow/domain';
 import { useMoveHistoryQuery, type HistoryBatch } from '@snipstow/feature-items';
 import { EmptyState, ListGroup, Screen, SectionHeader, spacing, Text } from '@snipstow/ui';
 import type { TFunction } from 'i18next';
@@ -39,7 +39,7 @@ export function MoveHistoryScreen(): React.JSX.Element {
 function MoveBatchList({ batches }: { batches: readonly HistoryBatch[] }): React.JSX.Element {
   const { t } = useTranslation();
   const today = useToday();
-  const dates = new Set(batches.map((batch) => toCalendarDate(batch.createdAt)));
+  const dates = new Set(batches.map((batch) => toLocalDate(batch.createdAt)));
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -48,7 +48,7 @@ function MoveBatchList({ batches }: { batches: readonly HistoryBatch[] }): React
           <SectionHeader title={formatSectionTitle(t, date, today)} />
           <ListGroup>
             {batches
-              .filter((batch) => toCalendarDate(batch.createdAt) === date)
+              .filter((batch) => toLocalDate(batch.createdAt) === date)
               .map((batch) => (
                 <MoveBatchRow key={batch.id} batch={batch} />
               ))}
@@ -62,7 +62,7 @@ function MoveBatchList({ batches }: { batches: readonly HistoryBatch[] }): React
   );
 }
 
-function formatSectionTitle(t: TFunction, date: CalendarDate, today: CalendarDate): string {
+function formatSectionTitle(t: TFunction, date: LocalDate, today: LocalDate): string {
   const elapsedDays = countDaysBetween(date, today);
   if (elapsedDays === 0) return t('organize.history.today');
   return elapsedDays === 1 ? t('organize.history.yesterday') : formatShortDate(date, today);

@@ -1,4 +1,4 @@
-import { resolveImagePath, useServices } from '@snipstow/core';
+import { getItemName, resolveImagePath, useServices } from '@snipstow/core';
 import { useItemDetailQuery } from '@snipstow/feature-items';
 import { EmptyState, HeaderBar, IconButton, Screen, ThemeProvider } from '@snipstow/ui';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { QueryBoundary } from '../components/QueryBoundary';
-import { getItemName } from '../format/itemText';
 import type { RootScreenProps } from '../navigation/routes';
 import { ZoomableImage } from './ZoomableImage';
 

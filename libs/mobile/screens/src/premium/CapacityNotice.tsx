@@ -1,18 +1,16 @@
-import { CAPACITY_NOTICE_ITEM_COUNT, FREE_ITEM_LIMIT } from '@snipstow/domain';
+import { isNearItemLimit } from '@snipstow/domain';
 import { useRemainingItemCountQuery } from '@snipstow/feature-items';
 import { Banner } from '@snipstow/ui';
 import Gem from 'lucide-react-native/icons/gem';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../navigation/navigationHooks';
 
-const MAX_SHOWN_REMAINING_COUNT = FREE_ITEM_LIMIT - CAPACITY_NOTICE_ITEM_COUNT;
-
 export function CapacityNotice(): React.JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: remainingCount = Infinity } = useRemainingItemCountQuery();
 
-  if (remainingCount > MAX_SHOWN_REMAINING_COUNT) return null;
+  if (!isNearItemLimit(remainingCount)) return null;
   return (
     <Banner
       tone="premium"

@@ -1,6 +1,5 @@
-import { pressButtons, renderSettings } from '@snipstow/dev/settingsTesting';
 import { createTestServices, grantPremium } from '@snipstow/dev/testing';
-import { completeAnimations } from '@snipstow/dev/testing/screens';
+import { completeAnimations, pressButtons, renderSettings } from '@snipstow/dev/testing/screens';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const PURCHASE_LABEL = 'Get Premium · $14.99';
@@ -13,7 +12,7 @@ async function openPremiumScreen() {
   await pressButtons(user, /^Snipstow Premium/);
 }
 
-function neverRespond() {
+function createPendingPromise() {
   return new Promise(() => undefined);
 }
 
@@ -22,7 +21,7 @@ beforeEach(async () => {
 });
 
 it('offers no purchase while the price loads', async () => {
-  services.billing.getProduct = neverRespond;
+  services.billing.getProduct = createPendingPromise;
   await openPremiumScreen();
 
   await pressButtons(user, 'Loading the price');
@@ -66,7 +65,7 @@ it('marks Premium as active in Settings after a purchase', async () => {
 });
 
 it('starts one purchase for a double tap', async () => {
-  services.billing.purchase = jest.fn(neverRespond);
+  services.billing.purchase = jest.fn(createPendingPromise);
   await openPremiumScreen();
   const purchaseButton = screen.getByRole('button', { name: PURCHASE_LABEL });
 

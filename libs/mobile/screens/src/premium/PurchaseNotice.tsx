@@ -1,5 +1,5 @@
 import { getErrorMessage, useServices } from '@snipstow/core';
-import { toCalendarDate } from '@snipstow/domain';
+import { toLocalDate } from '@snipstow/domain';
 import type { BillingOutcome, PurchaseFlow } from '@snipstow/feature-billing';
 import { Banner, type BannerProps } from '@snipstow/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -31,7 +31,7 @@ export function PurchaseNotice({ outcome, error }: PurchaseNoticeProps): React.J
 
   const entitlementText =
     premium && verifiedAt !== null
-      ? t('premium.stillPremium', { date: formatDate(toCalendarDate(verifiedAt)) })
+      ? t('premium.stillPremium', { date: formatDate(toLocalDate(verifiedAt)) })
       : t('premium.stillFree');
   return (
     <Banner icon={TriangleAlert} message={`${getErrorMessage(t, error)} ${entitlementText}`} />

@@ -1,7 +1,7 @@
 import { countActiveItems } from '@snipstow/database';
-import { fillArchive, pressButtons } from '@snipstow/dev/settingsTesting';
 import { createTestServices } from '@snipstow/dev/testing';
-import { renderApp } from '@snipstow/dev/testing/screens';
+import { fillArchive } from '@snipstow/dev/testing/items';
+import { pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 it('acceptance check 10: at 200 free items, "+" shows the upgrade prompt and creates nothing', async () => {

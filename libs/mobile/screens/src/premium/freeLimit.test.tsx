@@ -1,7 +1,7 @@
 import { countActiveItems } from '@snipstow/database';
-import { fillArchive, pressButtons } from '@snipstow/dev/settingsTesting';
 import { createTestServices, grantPremium } from '@snipstow/dev/testing';
-import { renderApp } from '@snipstow/dev/testing/screens';
+import { fillArchive } from '@snipstow/dev/testing/items';
+import { pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 let services;

@@ -1,5 +1,5 @@
-import { pressButtons, renderSettings } from '@snipstow/dev/settingsTesting';
 import { createTestServices } from '@snipstow/dev/testing';
+import { pressButtons, renderSettings } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 

@@ -1,7 +1,11 @@
-import { listPendingNotifications } from '@snipstow/dev/expiryTesting';
-import { openTab, pressButtons } from '@snipstow/dev/settingsTesting';
+import { listPendingNotifications } from '@snipstow/dev/testing/expiry';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import {
+  completeAnimations,
+  openTab,
+  pressButtons,
+  renderApp,
+} from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 /** Opens the sheet for "Cabinet", which holds "Aspirin", "Plasters" and a full "Pouch". */

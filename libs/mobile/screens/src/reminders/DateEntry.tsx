@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@snipstow/core';
+import { getErrorMessage, getItemName } from '@snipstow/core';
 import { useDateEntry, type DateEntryStep } from '@snipstow/feature-reminders';
 import { Banner, Button, Illustration, SheetContent, Skeleton, Text } from '@snipstow/ui';
 import type { TFunction } from 'i18next';
@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native';
 import { QueryBoundary } from '../components/QueryBoundary';
 import { ExpiryDatePicker } from '../expiry/ExpiryDatePicker';
 import { formatDate } from '../format/dates';
-import { getItemName } from '../format/itemText';
 import { DateEntryHeader } from './DateEntryHeader';
 
 export interface DateEntryProps {

@@ -1,11 +1,11 @@
+import { getItemName } from '@snipstow/core';
 import type { Item } from '@snipstow/domain';
 import { spacing, Text, TextButton, useIsLargeText, useIsShortScreen } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemImage } from '../components/ItemImage';
-import { getItemName } from '../format/itemText';
 
-// The name shares its line with the picture and a button.
+// The name shares its line with the thumbnail and a button.
 const NAME_MAX_FONT_SCALE = 1.5;
 
 export interface DateEntryHeaderProps {

@@ -1,11 +1,11 @@
-import { useToday } from '@snipstow/core';
+import { formatPath, formatShortPath, getItemName, useToday } from '@snipstow/core';
 import { getExpiryState, type LocatedItem } from '@snipstow/domain';
 import { ListRow, Pill } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
 import { EXPIRY_TONES } from '../components/ExpiryPill';
 import { ItemImage } from '../components/ItemImage';
 import { formatShortDate } from '../format/dates';
-import { describeItem, formatPath, formatShortPath, getItemName } from '../format/itemText';
+import { describeItem } from '../format/itemText';
 import { useOpenItem } from '../navigation/navigationHooks';
 
 export interface DatedItemRowProps {

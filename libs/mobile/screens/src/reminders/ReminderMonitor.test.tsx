@@ -1,8 +1,12 @@
-import { insertDatedItems, listPendingNotifications } from '@snipstow/dev/expiryTesting';
-import { applyRemoteEdit } from '@snipstow/dev/itemTesting';
-import { pressButtons } from '@snipstow/dev/settingsTesting';
+import { insertDatedItems, listPendingNotifications } from '@snipstow/dev/testing/expiry';
+import { applyRemoteEdit } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem, type TestServices } from '@snipstow/dev/testing';
-import { advanceTimers, completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import {
+  advanceTimers,
+  completeAnimations,
+  pressButtons,
+  renderApp,
+} from '@snipstow/dev/testing/screens';
 import type { Item } from '@snipstow/domain';
 import { updateItem } from '@snipstow/feature-items';
 import { act, screen } from '@testing-library/react-native';

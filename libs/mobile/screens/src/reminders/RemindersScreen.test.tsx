@@ -1,7 +1,11 @@
-import { insertDatedItems, listPendingNotifications } from '@snipstow/dev/expiryTesting';
-import { openTab, pressButtons } from '@snipstow/dev/settingsTesting';
+import { insertDatedItems, listPendingNotifications } from '@snipstow/dev/testing/expiry';
 import { createTestServices, insertItem, type TestServices } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import {
+  completeAnimations,
+  openTab,
+  pressButtons,
+  renderApp,
+} from '@snipstow/dev/testing/screens';
 import { act, screen } from '@testing-library/react-native';
 
 const BANNER_TEXT = 'Notifications are off, so dates only show here.';

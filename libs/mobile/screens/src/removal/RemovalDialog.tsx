@@ -1,8 +1,8 @@
+import { getItemName } from '@snipstow/core';
 import type { ChildPolicy, RemovalSummary } from '@snipstow/feature-items';
 import { ConfirmationDialog, type DialogAction } from '@snipstow/ui';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { getItemName } from '../format/itemText';
 
 export interface RemovalDialogProps {
   kind: 'delete' | 'discard';

@@ -1,4 +1,4 @@
-import { useToday } from '@snipstow/core';
+import { formatPath, formatShortPath, getItemName, useToday } from '@snipstow/core';
 import { findMatchedTagName, type LocatedItem } from '@snipstow/domain';
 import { ListRow, Pill, SelectionMark, spacing } from '@snipstow/ui';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChildCountPill } from '../components/ChildCountPill';
 import { ShortExpiryPill } from '../components/ExpiryPill';
 import { ItemImage } from '../components/ItemImage';
-import { describeItem, formatPath, formatShortPath, getItemName } from '../format/itemText';
+import { describeItem } from '../format/itemText';
 import { useSelectableItem } from '../selection/selectionHooks';
 
 export interface ResultRowProps {

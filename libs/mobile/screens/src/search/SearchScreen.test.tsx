@@ -1,5 +1,5 @@
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import { pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 let user;
@@ -13,11 +13,11 @@ beforeEach(async () => {
 });
 
 it('leads from no matches to the grid of everything', async () => {
-  await user.press(await screen.findByRole('button', { name: 'Search 3 items' }));
+  await pressButtons(user, 'Search 3 items');
   await user.paste(await screen.findByLabelText('Name, tag or note'), 'zebra');
   await screen.findByText('No matches — try a tag or browse by picture.');
 
-  await user.press(screen.getByRole('button', { name: 'Browse everything' }));
+  await pressButtons(user, 'Browse everything');
 
   expect(await screen.findAllByTestId('item-tile')).toHaveLength(3);
 });
@@ -31,12 +31,11 @@ it('filters by a tag chip on Home', async () => {
 });
 
 it('requires every tag that is chosen in the filter sheet', async () => {
-  await user.press(await screen.findByRole('button', { name: 'Filters' }));
-  await completeAnimations();
+  await pressButtons(user, 'Filters');
   await user.press(screen.getByRole('checkbox', { name: 'travel' }));
   await user.press(screen.getByRole('checkbox', { name: 'cables' }));
 
-  await user.press(screen.getByRole('button', { name: 'Show items' }));
+  await pressButtons(user, 'Show items');
 
   expect(await screen.findByRole('button', { name: /, Desk$/ })).toHaveAccessibleName(
     'Charger, Desk',
@@ -47,7 +46,7 @@ it('selects only the results with Select all', async () => {
   await user.press(await screen.findByRole('checkbox', { name: 'travel' }));
   await user.longPress(await screen.findByRole('button', { name: 'Charger, Desk' }));
 
-  await user.press(screen.getByRole('button', { name: 'Select all' }));
+  await pressButtons(user, 'Select all');
 
   expect(await screen.findByText('2 selected')).toBeOnTheScreen();
 });

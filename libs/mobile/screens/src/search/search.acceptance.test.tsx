@@ -1,4 +1,4 @@
-import { insertNestedItems } from '@snipstow/dev/itemTesting';
+import { insertNestedItems } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { renderApp } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';

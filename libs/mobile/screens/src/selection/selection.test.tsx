@@ -4,9 +4,9 @@ import {
   insertNestedItems,
   listChildNames,
   searchNames,
-} from '@snipstow/dev/itemTesting';
+} from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import { completeAnimations, pressButtons, renderApp } from '@snipstow/dev/testing/screens';
 import { act, screen } from '@testing-library/react-native';
 
 let services, box;
@@ -34,20 +34,19 @@ it('counts the tiles that are toggled', async () => {
 it('includes items that are not loaded in Select all', async () => {
   await insertManyItems(services, box, 149);
   const user = await renderApp(services);
-  await user.press(await screen.findByRole('button', { name: /^Box/ }));
-  await user.press(await screen.findByRole('button', { name: 'Select' }));
+  await pressButtons(user, /^Box/, 'Select');
 
-  await user.press(screen.getByRole('button', { name: 'Select all' }));
+  await pressButtons(user, 'Select all');
 
   expect(await screen.findByText('150 selected')).toBeOnTheScreen();
 });
 
 it('adds a tag to the selection', async () => {
   const user = await selectOnHome(/^Box/);
-  await user.press(screen.getByRole('button', { name: 'Add tag' }));
+  await pressButtons(user, 'Add tag');
 
   await user.paste(await screen.findByLabelText('Tag'), 'attic');
-  await user.press(screen.getByRole('button', { name: 'Create “attic”' }));
+  await pressButtons(user, 'Create “attic”');
 
   await screen.findByText('1 item is tagged “attic”');
   expect(await searchNames(services, 'attic')).toEqual(['Box']);
@@ -55,9 +54,9 @@ it('adds a tag to the selection', async () => {
 
 it('removes a tag from the selection', async () => {
   const user = await selectOnHome('Mug');
-  await user.press(screen.getByRole('button', { name: 'Remove tag' }));
+  await pressButtons(user, 'Remove tag');
 
-  await user.press(await screen.findByRole('button', { name: 'Remove tag kitchen' }));
+  await pressButtons(user, 'Remove tag kitchen');
 
   await screen.findByText('Removed “kitchen” from 1 item');
   expect(await searchNames(services, 'kitchen')).toEqual([]);
@@ -69,7 +68,7 @@ it.each([
   ['Cancel', ['Box', 'Mug']],
 ])('answering "%s" when deleting a container leaves %j', async (answer, expectedNames) => {
   const user = await selectOnHome(/^Box/);
-  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButtons(user, 'Delete');
   await screen.findByText('There are 2 items inside. What should happen to them?');
 
   await user.press(screen.getAllByRole('button', { name: answer }).at(-1));

@@ -1,6 +1,6 @@
 import { ALL_ROWS, listChildren } from '@snipstow/database';
-import { openTab, pressButtons, renderSettings } from '@snipstow/dev/settingsTesting';
 import { createTestServices, insertItem, relaunchServices } from '@snipstow/dev/testing';
+import { openTab, pressButtons, renderSettings } from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 const DARK_TEXT_COLOR = '#E2E8F0';

@@ -14,7 +14,8 @@ export function SnackbarHost(): React.JSX.Element | null {
   const insets = useSafeAreaInsets();
   const isSheetOpen = useIsSheetOpen();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const { snackbar, bottomOffset, dismissSnackbar } = useStore(useUiStores().snackbarStore);
+  const { snackbarStore } = useUiStores();
+  const { snackbar, bottomOffset, dismissSnackbar } = useStore(snackbarStore);
 
   useEffect(() => {
     if (snackbar === null) return;
@@ -35,7 +36,10 @@ export function SnackbarHost(): React.JSX.Element | null {
   }
 
   return (
-    <View style={[styles.host, position]}>
+    <View
+      style={[styles.host, position]}
+      onLayout={(event) => snackbarStore.setState({ height: event.nativeEvent.layout.height })}
+    >
       <Snackbar message={message} action={action && { ...action, onPress: handleActionPress }} />
     </View>
   );

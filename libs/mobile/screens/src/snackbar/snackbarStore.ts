@@ -5,6 +5,8 @@ interface SnackbarState {
   snackbar: SnackbarProps | null;
   /** The height of the focused screen's bottom bar, which the snackbar stays above. */
   bottomOffset: number;
+  /** The measured height of the last snackbar. */
+  height: number;
   showSnackbar: (snackbar: SnackbarProps) => void;
   dismissSnackbar: () => void;
 }
@@ -15,6 +17,7 @@ export function createSnackbarStore(): SnackbarStore {
   return createStore((setState) => ({
     snackbar: null,
     bottomOffset: 0,
+    height: 0,
     showSnackbar: (snackbar) => setState({ snackbar }),
     dismissSnackbar: () => setState({ snackbar: null }),
   }));

@@ -1,3 +1,4 @@
+import { getItemName } from '@snipstow/core';
 import { useSyncCommandMutation, useSyncState } from '@snipstow/feature-sync';
 import { Button, ListGroup, ListRow, Sheet, SheetContent, Text } from '@snipstow/ui';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -5,7 +6,6 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getItemName } from '../format/itemText';
 import { useProviderName } from './useProviderName';
 
 const ICONS_BY_REASON = { malformed: FileX, missingImage: ImageOff };

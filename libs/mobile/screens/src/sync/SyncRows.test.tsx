@@ -1,8 +1,13 @@
 import { eraseFakeAccount, getFakeAccount, putFakeRecord } from '@snipstow/dev/fakeSyncStore';
-import { pressButtons, renderSettings } from '@snipstow/dev/settingsTesting';
 import { activateSync, listCalledMethods, syncDevices } from '@snipstow/dev/sync/syncTesting';
 import { createTestServices, grantPremium, insertItemWithImages } from '@snipstow/dev/testing';
-import { advanceTimers, completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import {
+  advanceTimers,
+  completeAnimations,
+  pressButtons,
+  renderApp,
+  renderSettings,
+} from '@snipstow/dev/testing/screens';
 import { screen } from '@testing-library/react-native';
 
 async function createSyncingDevice() {

@@ -1,5 +1,5 @@
 import { useServices } from '@snipstow/core';
-import { toCalendarDate, type Timestamp } from '@snipstow/domain';
+import { toLocalDate, type Timestamp } from '@snipstow/domain';
 import { useSyncState, type SyncFailure } from '@snipstow/feature-sync';
 import type { ColorRole } from '@snipstow/ui';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
@@ -35,7 +35,7 @@ function formatLastSync(t: TFunction, lastSyncAt: Timestamp, elapsedMinutes: num
   if (elapsedMinutes < minutesInDay) {
     return t('sync.synced.hours', { count: Math.floor(elapsedMinutes / minutesInHour) });
   }
-  const today = toCalendarDate(lastSyncAt + elapsedMinutes * millisecondsInMinute);
+  const today = toLocalDate(lastSyncAt + elapsedMinutes * millisecondsInMinute);
   return t('sync.synced.date', { relativeDate: formatRelativeDate(t, lastSyncAt, today) });
 }
 

@@ -1,7 +1,7 @@
 import { countActiveItems } from '@snipstow/database';
 import { injectFault } from '@snipstow/dev/faults/injectFault';
-import { pressButtons, renderSettings } from '@snipstow/dev/settingsTesting';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
+import { pressButtons, renderSettings } from '@snipstow/dev/testing/screens';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 let services;

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
 });

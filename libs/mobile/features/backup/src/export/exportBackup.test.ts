@@ -5,7 +5,7 @@ import {
   exportZip,
 } from '@snipstow/dev/backup/backupTesting';
 import { readEntryText, readManifest } from '@snipstow/dev/backup/zipEditing';
-import { insertManyItems } from '@snipstow/dev/itemTesting';
+import { insertManyItems } from '@snipstow/dev/testing/items';
 import {
   createTestServices,
   grantPremium,

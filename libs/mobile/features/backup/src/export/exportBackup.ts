@@ -1,6 +1,7 @@
 import type { ProgressOptions, Services } from '@snipstow/core';
-import { toCalendarDate } from '@snipstow/domain';
-import { deleteTemporaryPath, getExportDirectory } from '../backupStorage';
+import { toLocalDate } from '@snipstow/domain';
+import { deletePaths } from '@snipstow/feature-items';
+import { getExportDirectory } from '../backupStorage';
 import { assertNotAborted, scaleProgress } from '../progress';
 import { writeSnapshot, type SnapshotServices } from './writeSnapshot';
 
@@ -19,7 +20,7 @@ export async function exportBackup(
   const { clock, database, fileStore, zipArchiver } = services;
   const exportDirectory = getExportDirectory(fileStore);
   const snapshotDirectory = `${exportDirectory}/snapshot`;
-  const fileName = `Snipstow-${toCalendarDate(clock.getTime())}.zip`;
+  const fileName = `Snipstow-${toLocalDate(clock.getTime())}.zip`;
   const zipPath = `${exportDirectory}/${fileName}`;
 
   try {
@@ -28,12 +29,12 @@ export async function exportBackup(
       writeSnapshot(services, transaction, snapshotDirectory, scaleProgress(progress, 0, 0.5)),
     );
     await zipArchiver.createZip(snapshotDirectory, zipPath, scaleProgress(progress, 0.5, 1));
-    await deleteTemporaryPath(services, snapshotDirectory);
+    await deletePaths(services, [snapshotDirectory]);
     const byteCount = await fileStore.getByteCount(zipPath);
     assertNotAborted(progress.signal);
     return { zipPath, fileName, byteCount, itemCount };
   } catch (error) {
-    await deleteTemporaryPath(services, exportDirectory);
+    await deletePaths(services, [exportDirectory]);
     throw error;
   }
 }

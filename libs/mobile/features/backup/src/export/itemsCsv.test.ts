@@ -1,6 +1,6 @@
 import { exportZip } from '@snipstow/dev/backup/backupTesting';
 import { readEntryText } from '@snipstow/dev/backup/zipEditing';
-import { insertNestedItems } from '@snipstow/dev/itemTesting';
+import { insertNestedItems } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem, insertItemWithImages } from '@snipstow/dev/testing';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';

@@ -1,4 +1,5 @@
-import { toCalendarDate, type LocatedItem } from '@snipstow/domain';
+import { formatPath } from '@snipstow/core';
+import { toLocalDate, type LocatedItem } from '@snipstow/domain';
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 
@@ -36,7 +37,7 @@ function escapeText(text: string): string {
 }
 
 function createRow(t: TFunction, item: LocatedItem): Row {
-  const location = item.path.map(({ name }) => name || t('items.untitled')).join(' › ');
+  const location = item.path.length === 0 ? '' : formatPath(t, item.path);
   return {
     name: escapeText(item.name),
     location: escapeText(location),
@@ -45,8 +46,8 @@ function createRow(t: TFunction, item: LocatedItem): Row {
     expiryDate: item.expiryDate,
     isContainer: t(item.isContainer ? 'backup.csv.yes' : 'backup.csv.no'),
     status: t(`backup.csv.${item.status}`),
-    createdAt: toCalendarDate(item.createdAt),
-    lastSeenAt: toCalendarDate(item.lastSeenAt),
+    createdAt: toLocalDate(item.createdAt),
+    lastSeenAt: toLocalDate(item.lastSeenAt),
     photoPath: item.photoPath,
   };
 }

@@ -1,6 +1,6 @@
 import {
   exportZip,
-  listAllItems,
+  listUndeletedItems,
   openZip,
   readDeviceState,
   readImageFiles,
@@ -47,7 +47,7 @@ it.each([
 
   await restoreZip(target, createVariant());
 
-  expect(await listAllItems(target)).toEqual(await listAllItems(source));
+  expect(await listUndeletedItems(target)).toEqual(await listUndeletedItems(source));
   expect(readImageFiles(target)).toEqual(readImageFiles(source));
 });
 

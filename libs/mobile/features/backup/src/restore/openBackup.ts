@@ -1,8 +1,7 @@
 import type { ProgressOptions, Services } from '@snipstow/core';
-import type { FileServices } from '@snipstow/feature-items';
+import { deletePaths, type FileServices } from '@snipstow/feature-items';
 import {
   assertFreeSpace,
-  deleteTemporaryPath,
   getRestoreDirectory,
   readImageSizes,
   sumByteCounts,
@@ -23,7 +22,7 @@ export interface OpenedBackup extends Manifest {
 }
 
 export function closeBackup(services: FileServices): Promise<void> {
-  return deleteTemporaryPath(services, getRestoreDirectory(services.fileStore));
+  return deletePaths(services, [getRestoreDirectory(services.fileStore)]);
 }
 
 /** Extracts and validates a backup without changing the archive. Always deletes `zipPath`. */
@@ -55,6 +54,6 @@ export async function openBackup(
     await closeBackup(services);
     throw error;
   } finally {
-    await deleteTemporaryPath(services, zipPath);
+    await deletePaths(services, [zipPath]);
   }
 }

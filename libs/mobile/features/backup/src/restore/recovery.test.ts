@@ -1,13 +1,13 @@
 import { findItem } from '@snipstow/database';
 import {
   exportZip,
-  listAllItems,
+  listUndeletedItems,
   readDeviceState,
   readImageFiles,
   restoreZip,
 } from '@snipstow/dev/backup/backupTesting';
 import { changeFirstItem, removeEntries } from '@snipstow/dev/backup/zipEditing';
-import { applyRemoteEdit, listChildNames } from '@snipstow/dev/itemTesting';
+import { applyRemoteEdit, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem, insertItemWithImages } from '@snipstow/dev/testing';
 import { deleteItems } from '@snipstow/feature-items';
 
@@ -41,7 +41,7 @@ it('recovers items under new ids, with their parents remapped', async () => {
 
   await recoverItems(services, zipBytes);
 
-  expect(await listAllItems(services)).toMatchObject([
+  expect(await listUndeletedItems(services)).toMatchObject([
     { name: 'Box', id: `${box.id}_r1`, childCount: 1 },
     { name: 'Socks', id: `${socks.id}_r1`, parentId: `${box.id}_r1` },
   ]);
@@ -52,7 +52,7 @@ it('gives the recovered images new file names', async () => {
 
   await recoverItems(services, zipBytes);
 
-  const [{ photoPath, thumbPath }] = await listAllItems(services);
+  const [{ photoPath, thumbPath }] = await listUndeletedItems(services);
   expect(new Set([photoPath, thumbPath, box.photoPath, box.thumbPath]).size).toBe(4);
   expect(readImageFiles(services)).toEqual({
     [photoPath]: imageFiles[box.photoPath],
@@ -74,7 +74,7 @@ it('changes nothing when the items are recovered twice', async () => {
 it('recovers an item again after its recovered copy is deleted', async () => {
   const { services, zipBytes } = await exportThenDeleteBox();
   await recoverItems(services, zipBytes);
-  const [recoveredBox, recoveredSocks] = await listAllItems(services);
+  const [recoveredBox, recoveredSocks] = await listUndeletedItems(services);
   await deleteItems(services, [recoveredSocks.id], 'includeChildren');
 
   await recoverItems(services, zipBytes);
@@ -125,7 +125,9 @@ it('restores an item under its own id when it was edited after the deletion', as
 
   await restoreZip(services, changeFirstItem(zipBytes, { updatedAt }));
 
-  expect(await listAllItems(services)).toMatchObject([{ id: box.id, photoPath: box.photoPath }]);
+  expect(await listUndeletedItems(services)).toMatchObject([
+    { id: box.id, photoPath: box.photoPath },
+  ]);
 });
 
 it('counts a recovered item whose photo is missing', async () => {

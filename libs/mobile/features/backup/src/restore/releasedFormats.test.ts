@@ -1,4 +1,4 @@
-import { listAllItems, restoreZip } from '@snipstow/dev/backup/backupTesting';
+import { listUndeletedItems, restoreZip } from '@snipstow/dev/backup/backupTesting';
 import { createZip } from '@snipstow/dev/backup/zipEditing';
 import { createTestServices } from '@snipstow/dev/testing';
 // Users keep backups for years. Never edit a fixture: add one for each new format version.
@@ -18,7 +18,7 @@ it('restores every item field of format 1', async () => {
 
   await restoreZip(services, createFormat1Zip());
 
-  expect(await listAllItems(services)).toMatchObject(manifestFormat1.items);
+  expect(await listUndeletedItems(services)).toMatchObject(manifestFormat1.items);
 });
 
 it('restores the settings of format 1', async () => {

@@ -2,7 +2,7 @@ import { resolveImagePath } from '@snipstow/core';
 import { countActiveItems, findItem } from '@snipstow/database';
 import {
   exportZip,
-  listAllItems,
+  listUndeletedItems,
   readImageFiles,
   restoreZip,
 } from '@snipstow/dev/backup/backupTesting';
@@ -12,7 +12,7 @@ import {
   insertManyItems,
   listChildNames,
   searchNames,
-} from '@snipstow/dev/itemTesting';
+} from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem, insertItemWithImages } from '@snipstow/dev/testing';
 import { listImagePaths } from '@snipstow/domain';
 import { markItemSeen, moveItems, updateItem } from '@snipstow/feature-items';
@@ -77,7 +77,7 @@ describe('merging', () => {
 
     await transferBackup(source, target);
 
-    expect(await listAllItems(target)).toMatchObject([
+    expect(await listUndeletedItems(target)).toMatchObject([
       { name: 'Cup', lastSeenAt: source.clock.getTime() },
     ]);
   });
@@ -145,7 +145,7 @@ describe('images', () => {
 
     const result = await restoreZip(target, zipBytes);
 
-    expect(await listAllItems(target)).toMatchObject([
+    expect(await listUndeletedItems(target)).toMatchObject([
       { name: 'Mug', photoPath: null, thumbPath: null },
     ]);
     expect(result.missingImageCount).toBe(1);
@@ -157,7 +157,7 @@ describe('images', () => {
 
     await restoreZip(source, zipBytes);
 
-    expect(await listAllItems(source)).toEqual([mug]);
+    expect(await listUndeletedItems(source)).toEqual([mug]);
     expect(Object.keys(readImageFiles(source))).toEqual(listImagePaths(mug));
   });
 
@@ -167,7 +167,7 @@ describe('images', () => {
 
     await transferBackup(source, target);
 
-    expect(await listAllItems(target)).toEqual([mug]);
+    expect(await listUndeletedItems(target)).toEqual([mug]);
     expect(readImageFiles(target)).toEqual(readImageFiles(source));
   });
 

@@ -7,7 +7,7 @@ import {
 } from '@snipstow/dev/backup/backupTesting';
 import { listMissingImagePaths } from '@snipstow/dev/faults/archiveState';
 import { injectFault } from '@snipstow/dev/faults/injectFault';
-import { applyRemoteEdit, insertManyItems, listChildNames } from '@snipstow/dev/itemTesting';
+import { applyRemoteEdit, insertManyItems, listChildNames } from '@snipstow/dev/testing/items';
 import { writeTemporaryFile } from '@snipstow/dev/temporaryFile';
 import { createTestServices, insertItemWithImages } from '@snipstow/dev/testing';
 import { deleteItems } from '@snipstow/feature-items';

@@ -1,23 +1,19 @@
 import {
   exportZip,
-  listAllItems,
+  listUndeletedItems,
   readImageFiles,
   restoreZip,
 } from '@snipstow/dev/backup/backupTesting';
 import { removeEntries } from '@snipstow/dev/backup/zipEditing';
-import { listChildNames } from '@snipstow/dev/itemTesting';
+import { syncDevices } from '@snipstow/dev/sync/syncTesting';
+import { listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItemWithImages } from '@snipstow/dev/testing';
 import { deleteItems, updateItem } from '@snipstow/feature-items';
-import { runSync } from '@snipstow/feature-sync';
 
 let first;
 let second;
 let mug;
 let zipBytes;
-
-async function syncDevices(...devices) {
-  for (const services of devices) await runSync({ services, signal: new AbortController().signal });
-}
 
 beforeEach(async () => {
   first = await createTestServices();
@@ -33,7 +29,7 @@ it('uploads restored items and their images', async () => {
   await restoreZip(second, zipBytes);
   await syncDevices(second, third);
 
-  expect(await listAllItems(third)).toEqual([mug]);
+  expect(await listUndeletedItems(third)).toEqual([mug]);
   expect(readImageFiles(third)).toEqual(readImageFiles(first));
 });
 
@@ -54,7 +50,7 @@ it('downloads a photo that the backup lacks', async () => {
   await restoreZip(second, removeEntries(zipBytes, [mug.photoPath]));
   await syncDevices(second);
 
-  expect(await listAllItems(second)).toEqual([mug]);
+  expect(await listUndeletedItems(second)).toEqual([mug]);
   expect(readImageFiles(second)).toEqual(readImageFiles(first));
 });
 
@@ -67,5 +63,5 @@ it('keeps one copy of an item that two devices recover', async () => {
   await syncDevices(first, second, first);
 
   expect(await listChildNames(first, null)).toEqual(['Mug']);
-  expect(await listAllItems(second)).toEqual(await listAllItems(first));
+  expect(await listUndeletedItems(second)).toEqual(await listUndeletedItems(first));
 });

@@ -3,11 +3,11 @@ import {
   createCaptureTestServices,
   createPhotoSource,
   getStoredImageSize,
-  insertFillerItems,
   listCapturedItems,
   listUnreferencedFiles,
 } from '@snipstow/dev/capture/testing';
 import { insertItem, relaunchServices } from '@snipstow/dev/testing';
+import { fillArchive } from '@snipstow/dev/testing/items';
 import { deleteItems, deleteUnreferencedFiles } from '@snipstow/feature-items';
 import { capturePhotos } from '../capturePhotos';
 import { createCaptureServices } from '../captureServices';
@@ -207,7 +207,7 @@ it('refuses a selection of more than 50 photos and keeps no file', async () => {
 });
 
 describe('near the free limit', () => {
-  beforeEach(() => insertFillerItems(services, 198));
+  beforeEach(() => fillArchive(services, 198));
 
   it('counts queued photos and refuses before taking the next one', async () => {
     await services.imageMutex.acquire();
@@ -232,7 +232,7 @@ describe('near the free limit', () => {
     const releaseMutex = await services.imageMutex.acquire();
     await queuePhotos([{}, {}]);
 
-    await insertFillerItems(services, 1);
+    await fillArchive(services, 1);
     releaseMutex();
     await waitForQueue(services);
 

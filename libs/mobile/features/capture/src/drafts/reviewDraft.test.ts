@@ -4,11 +4,11 @@ import {
   createCaptureTestServices,
   createPhotoSource,
   getStoredImageSize,
-  insertFillerItems,
   listCapturedItems,
   listUnreferencedFiles,
 } from '@snipstow/dev/capture/testing';
 import { createTestPhoto, grantPremium, relaunchServices } from '@snipstow/dev/testing';
+import { fillArchive } from '@snipstow/dev/testing/items';
 import { listImagePaths } from '@snipstow/domain';
 import { deleteUnreferencedFiles } from '@snipstow/feature-items';
 import { capturePhotos } from '../capturePhotos';
@@ -194,7 +194,7 @@ describe('saveDraft', () => {
 
   it('keeps the draft when the limit was reached after the shot', async () => {
     const draft = await reviewPhoto();
-    await insertFillerItems(services, 200);
+    await fillArchive(services, 200);
 
     await expect(saveCutout(draft)).rejects.toMatchObject({ code: 'itemLimitReached' });
 
@@ -257,7 +257,7 @@ describe('saveSubjects', () => {
   });
 
   it('saves nothing when the subjects exceed the free limit', async () => {
-    await insertFillerItems(services, 197);
+    await fillArchive(services, 197);
     const draft = await reviewPhoto();
 
     const result = saveSubjects(services, draft, draft.review.subjects);

@@ -16,7 +16,7 @@ import {
 } from '../drafts/reviewDraft';
 import { saveDraft } from '../drafts/saveDraft';
 
-/** `onCropReady` is called before segmentation, with a picture to show in the meantime. */
+/** `onCropReady` is called before segmentation, with a thumbnail to show in the meantime. */
 export function useDraftReviewQuery(
   draftId: string,
   onCropReady: (cropThumbPath: string) => void,

@@ -1,5 +1,6 @@
 import { resolveImagePath, type Services } from '@snipstow/core';
 import { createImagePath } from '@snipstow/domain';
+import { deletePaths } from '@snipstow/feature-items';
 
 /** Tracks the files of one operation, so that none is left behind. */
 export interface FileScope {
@@ -8,15 +9,6 @@ export interface FileScope {
   addTemporaryFile: (path: string) => string;
   /** Returns a new relative image path, whose file is deleted only if the scope fails. */
   allocateImagePath: (extension: 'jpg' | 'png') => string;
-}
-
-/** Never rejects, so that it cannot hide the result of the operation that it cleans up after. */
-export async function deleteFiles(services: Services, paths: readonly string[]): Promise<void> {
-  for (const path of paths) {
-    await services.fileStore
-      .deletePath(path)
-      .catch((error: unknown) => services.logger.logError(`Failed to delete path ${path}`, error));
-  }
 }
 
 /** A database write that references the allocated files must be the last step of `body`. */
@@ -40,10 +32,10 @@ export async function runInFileScope<Result>(
       },
     });
   } catch (error) {
-    await deleteFiles(services, allocatedPaths);
+    await deletePaths(services, allocatedPaths);
     throw error;
   } finally {
-    await deleteFiles(services, temporaryPaths);
+    await deletePaths(services, temporaryPaths);
   }
 }
 

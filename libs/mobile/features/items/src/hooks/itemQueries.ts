@@ -56,12 +56,13 @@ export function useItemSearchQuery(search: ItemSearch): PagedQuery<LocatedItem> 
   );
 }
 
-/** Of a search scope, only the text applies. */
-export function useContainersQuery(scope: ItemScope): PagedQuery<LocatedItem> {
+export type ContainerScope = { parentId: string | null } | { text: string };
+
+export function useContainersQuery(scope: ContainerScope): PagedQuery<LocatedItem> {
   return usePagedArchiveQuery(['containers', scope], async (database, page) => {
     const containers =
-      'search' in scope
-        ? await listMatchingContainers(database, scope.search.text, page)
+      'text' in scope
+        ? await listMatchingContainers(database, scope.text, page)
         : await listChildContainers(database, scope.parentId, page);
     return attachPaths(database, containers);
   });

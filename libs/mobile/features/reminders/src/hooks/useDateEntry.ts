@@ -1,6 +1,6 @@
 import { useServices } from '@snipstow/core';
 import { findNextUndatedChild, type NextUndatedChild } from '@snipstow/database';
-import type { CalendarDate, Item } from '@snipstow/domain';
+import type { LocalDate, Item } from '@snipstow/domain';
 import { ARCHIVE_QUERY_KEY, useUpdateItemMutation } from '@snipstow/feature-items';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -8,7 +8,7 @@ import { useState } from 'react';
 export interface DateEntryStep {
   item: Item;
   /** Null skips the item. */
-  expiryDate: CalendarDate | null;
+  expiryDate: LocalDate | null;
 }
 
 interface DateEntry {
@@ -37,7 +37,7 @@ export function useDateEntry(containerId: string | null): DateEntry {
   function commitSteps(
     nextSteps: DateEntryStep[],
     step: DateEntryStep,
-    expiryDate: CalendarDate | null,
+    expiryDate: LocalDate | null,
   ): void {
     function handleSaved(): void {
       haptics.playEffect('selection');

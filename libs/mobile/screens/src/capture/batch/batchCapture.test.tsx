@@ -1,12 +1,8 @@
-import { pressControl, renderBatchCamera } from '@snipstow/dev/capture/screenSteps';
-import {
-  createCaptureTestServices,
-  insertFillerItems,
-  listCapturedItems,
-} from '@snipstow/dev/capture/testing';
-import { listChildNames } from '@snipstow/dev/itemTesting';
+import { renderBatchCamera } from '@snipstow/dev/capture/screenSteps';
+import { createCaptureTestServices, listCapturedItems } from '@snipstow/dev/capture/testing';
+import { fillArchive, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestPhoto, insertItem, relaunchServices } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import { completeAnimations, pressControl, renderApp } from '@snipstow/dev/testing/screens';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 let services;
@@ -81,7 +77,7 @@ it('continues from Box 13 into a new sibling Box 14', async () => {
 
 it('shows the upgrade prompt instead of taking a photo, counting queued photos', async () => {
   blockQueue();
-  await insertFillerItems(services, 198);
+  await fillArchive(services, 198);
   await renderBatchCamera(services, 0);
 
   await tapShutterRapidly(3);

@@ -1,3 +1,4 @@
+import { getItemName } from '@snipstow/core';
 import { useNextContainerQuery } from '@snipstow/feature-capture';
 import { useItemDetailQuery } from '@snipstow/feature-items';
 import { Chip } from '@snipstow/ui';
@@ -6,7 +7,6 @@ import Package from 'lucide-react-native/icons/package';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DestinationPickerSheet } from '../../destinationPicker/DestinationPickerSheet';
-import { getItemName } from '../../format/itemText';
 
 export interface DestinationChipProps {
   parentId: string | null;

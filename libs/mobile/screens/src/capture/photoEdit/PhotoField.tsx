@@ -14,7 +14,7 @@ export interface PhotoFieldProps {
   onLibraryPress: () => void;
 }
 
-/** The item's picture, which opens the ways to change it. */
+/** The item's thumbnail, which opens the ways to change it. */
 export function PhotoField({
   editor,
   onCameraPress,

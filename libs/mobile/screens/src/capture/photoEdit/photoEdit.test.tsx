@@ -1,8 +1,12 @@
-import { pressControl } from '@snipstow/dev/capture/screenSteps';
 import { createCaptureTestServices, listCapturedItems } from '@snipstow/dev/capture/testing';
-import { applyRemoteEdit } from '@snipstow/dev/itemTesting';
+import { applyRemoteEdit } from '@snipstow/dev/testing/items';
 import { insertItemWithImages } from '@snipstow/dev/testing';
-import { completeAnimations, renderApp } from '@snipstow/dev/testing/screens';
+import {
+  completeAnimations,
+  pressButtons,
+  pressControl,
+  renderApp,
+} from '@snipstow/dev/testing/screens';
 import { listImagePaths } from '@snipstow/domain';
 import { act, screen } from '@testing-library/react-native';
 
@@ -18,10 +22,6 @@ beforeEach(async () => {
   await pressControl(user, 'Edit');
 });
 
-async function pressButtons(...names) {
-  for (const name of names) await pressControl(user, name);
-}
-
 function listStoredImagePaths() {
   return services.fileStore.listFilePaths('/data').map((path) => path.replace('/data/', ''));
 }
@@ -29,7 +29,7 @@ function listStoredImagePaths() {
 it('replaces the photo without losing the form', async () => {
   await user.paste(screen.getByLabelText('Name'), 'Blue mug');
 
-  await pressButtons('Change photo', 'Take a new photo', 'Take photo', 'Save');
+  await pressButtons(user, 'Change photo', 'Take a new photo', 'Take photo', 'Save');
 
   const [item] = await listCapturedItems(services);
   expect(item.name).toBe('Blue mug');
@@ -38,7 +38,7 @@ it('replaces the photo without losing the form', async () => {
 });
 
 it('switches to the full photo and keeps the stored photo', async () => {
-  await pressButtons('Change photo', 'Use full photo', 'Save');
+  await pressButtons(user, 'Change photo', 'Use full photo', 'Save');
 
   const [item] = await listCapturedItems(services);
   expect(item).toMatchObject({ cutoutUsed: false, photoPath: originalItem.photoPath });
@@ -46,9 +46,9 @@ it('switches to the full photo and keeps the stored photo', async () => {
 });
 
 it('keeps only the original files when the user leaves without saving', async () => {
-  await pressButtons('Change photo', 'Take a new photo', 'Take photo');
+  await pressButtons(user, 'Change photo', 'Take a new photo', 'Take photo');
 
-  await pressButtons('Cancel', 'Leave');
+  await pressButtons(user, 'Cancel', 'Leave');
 
   expect(listStoredImagePaths()).toEqual(listImagePaths(originalItem));
 });
@@ -56,7 +56,7 @@ it('keeps only the original files when the user leaves without saving', async ()
 it('says why a switch back to the cutout did not work', async () => {
   services.cutout.setErrorCode('cutoutModelDownloading');
 
-  await pressButtons('Change photo', 'Use full photo', 'Change photo', 'Use cutout');
+  await pressButtons(user, 'Change photo', 'Use full photo', 'Change photo', 'Use cutout');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/still downloading/);
 });
@@ -64,7 +64,7 @@ it('says why a switch back to the cutout did not work', async () => {
 it('reports an unreadable replacement and keeps the photo', async () => {
   services.photoLibrary.enqueueSelection([new Uint8Array([1])]);
 
-  await pressButtons('Change photo', 'Choose from library');
+  await pressButtons(user, 'Change photo', 'Choose from library');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/can't be read/);
   expect(listStoredImagePaths()).toEqual(listImagePaths(originalItem));
@@ -72,11 +72,11 @@ it('reports an unreadable replacement and keeps the photo', async () => {
 
 it('drops a style change when sync replaces the photo during editing', async () => {
   const remoteImages = { photoPath: 'images/remote.jpg', thumbPath: 'images/remote.png' };
-  await pressButtons('Change photo', 'Use full photo');
+  await pressButtons(user, 'Change photo', 'Use full photo');
 
   await act(() => applyRemoteEdit(services, originalItem, remoteImages));
   await completeAnimations();
-  await pressButtons('Save');
+  await pressButtons(user, 'Save');
 
   expect(await listCapturedItems(services)).toMatchObject([remoteImages]);
 });

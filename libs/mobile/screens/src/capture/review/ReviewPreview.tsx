@@ -21,7 +21,7 @@ export interface ReviewPreviewProps {
   cropThumbPath: string | null;
   cutoutThumbPath: string | null;
   showsCutout: boolean;
-  /** Drawn over the pictures. */
+  /** Drawn over the thumbnails. */
   children?: ReactNode;
 }
 

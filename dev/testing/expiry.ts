@@ -1,18 +1,19 @@
 import {
   addCalendarDays,
-  toCalendarDate,
+  toLocalDate,
   type AttentionCriteria,
   type Item,
   type ItemFields,
 } from '@snipstow/domain';
 import { mergeItemRecords } from '@snipstow/feature-items';
 import { lightFormat } from 'date-fns/lightFormat';
-import { applyRemoteEdit } from './itemTesting';
-import { insertItem, type TestServices } from './testing';
+import { applyRemoteEdit } from './items';
+import type { TestServices } from './createTestServices';
+import { insertItem } from './insertItem';
 
 export function getCriteria({ clock, settingsStore }: TestServices): AttentionCriteria {
   const { attentionThreshold } = settingsStore.getState();
-  return { today: toCalendarDate(clock.getTime()), attentionThreshold };
+  return { today: toLocalDate(clock.getTime()), attentionThreshold };
 }
 
 /** By default the item has a name and is no container, so only its age adds to its score. */

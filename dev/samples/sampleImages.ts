@@ -1,5 +1,5 @@
 /** The Fluent Emoji that stands for each sample object. */
-export const PICTURE_EMOJIS = {
+export const SAMPLE_IMAGE_EMOJIS = {
   backpack: '🎒',
   bandage: '🩹',
   basket: '🧺',
@@ -53,12 +53,12 @@ export const PICTURE_EMOJIS = {
   wrench: '🔧',
 } as const;
 
-export type PictureName = keyof typeof PICTURE_EMOJIS;
+export type SampleImageName = keyof typeof SAMPLE_IMAGE_EMOJIS;
 
 /** The photos of the preview's camera, in the order that it takes them. */
 export const CAMERA_PHOTO_NAMES = ['mug', 'plant', 'guitar', 'fourObjects', 'noSubject'] as const;
 
-export type PhotoName = PictureName | (typeof CAMERA_PHOTO_NAMES)[number];
+export type PhotoName = SampleImageName | (typeof CAMERA_PHOTO_NAMES)[number];
 
 /** A photo, or the thumbnail that `renderThumbnail` made of its subject. */
-export type PictureFileName = `${PhotoName}.jpg` | `${PictureName}.png`;
+export type SampleImageFileName = `${PhotoName}.jpg` | `${SampleImageName}.png`;

@@ -6,10 +6,10 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
-const GENERATOR_PATH = 'dev/samples/generatePictures.ts';
+const GENERATOR_PATH = 'dev/samples/generateSampleImages.ts';
 const INPUT_PATHS = [
   GENERATOR_PATH,
-  'dev/samples/pictures.ts',
+  'dev/samples/sampleImages.ts',
   'libs/mobile/thumbnail/src/renderThumbnail.ts',
 ];
 const MAX_SHARD_COUNT = 8;
@@ -26,15 +26,15 @@ async function runGenerator(outputDirectory: string): Promise<void> {
   await Promise.all(shards);
 }
 
-/** Returns the cached directory of sample pictures, and renders them if their inputs changed. */
-export async function preparePictureDirectory(): Promise<string> {
+/** Returns the cached directory of sample images, and renders them if their inputs changed. */
+export async function prepareSampleImageDirectory(): Promise<string> {
   const hash = createHash('sha1');
   INPUT_PATHS.forEach((path) => hash.update(readFileSync(join(ROOT_DIRECTORY, path))));
-  const directory = join(ROOT_DIRECTORY, 'node_modules/.cache/sample-pictures', hash.digest('hex'));
+  const directory = join(ROOT_DIRECTORY, 'node_modules/.cache/sample-images', hash.digest('hex'));
   const completionMarkerPath = join(directory, '.complete');
 
   if (!existsSync(completionMarkerPath)) {
-    console.log('Rendering the sample pictures. Later starts reuse them.');
+    console.log('Rendering the sample images. Later starts reuse them.');
     mkdirSync(directory, { recursive: true });
     await runGenerator(directory);
     writeFileSync(completionMarkerPath, '');

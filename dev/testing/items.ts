@@ -1,7 +1,8 @@
 import { ALL_ROWS, listChildren } from '@snipstow/database';
 import { NO_FILTERS, type Item, type ItemFilters, type SortOrder } from '@snipstow/domain';
-import { mergeItemRecords, searchItems } from '@snipstow/feature-items';
-import { insertItem, type TestServices } from './testing';
+import { createItemInTransaction, mergeItemRecords, searchItems } from '@snipstow/feature-items';
+import type { TestServices } from './createTestServices';
+import { insertItem } from './insertItem';
 
 /** Inserts containers that are nested in the given order, and returns them outermost first. */
 export async function insertNestedItems(
@@ -72,4 +73,15 @@ export async function searchNames(
     ALL_ROWS,
   );
   return items.map((item) => item.name);
+}
+
+/** Inserts `itemCount` items regardless of the free limit: "Attic", whose id it returns, and children. */
+export async function fillArchive(services: TestServices, itemCount: number): Promise<string> {
+  const container = await services.database.runTransaction((transaction) =>
+    createItemInTransaction(services, transaction, { name: 'Attic' }),
+  );
+  await insertManyItems(services, container, itemCount - 1);
+  services.clock.advanceTime(1);
+  services.events.emit('itemsChanged', { source: 'remote' });
+  return container.id;
 }

@@ -3,9 +3,9 @@ import {
   addCalendarDays,
   countDaysBetween,
   getMonthEnd,
-  parseCalendarDate,
-  toCalendarDate,
-} from './calendarDate';
+  parseLocalDate,
+  toLocalDate,
+} from './localDate';
 
 // The days of 2026 on which Berlin and Auckland change their clocks, with the days around them.
 const DAYLIGHT_SAVING_CHANGES = [
@@ -23,17 +23,17 @@ describe.each([
   beforeAll(() => setTimeZone(timeZone));
 
   it('parses a date as local midnight', () => {
-    expect(parseCalendarDate('2026-06-15').toISOString()).toBe(localMidnight);
+    expect(parseLocalDate('2026-06-15').toISOString()).toBe(localMidnight);
   });
 
   it('starts a day at local midnight', () => {
     const midnight = Date.parse(localMidnight);
 
-    expect([midnight - 1, midnight].map(toCalendarDate)).toEqual(['2026-06-14', '2026-06-15']);
+    expect([midnight - 1, midnight].map(toLocalDate)).toEqual(['2026-06-14', '2026-06-15']);
   });
 
   it.each([0, 12, 23])('keeps a date that was picked at hour %i', (hour) => {
-    expect(toCalendarDate(new Date(2028, 1, 29, hour, 30))).toBe('2028-02-29');
+    expect(toLocalDate(new Date(2028, 1, 29, hour, 30))).toBe('2028-02-29');
   });
 
   it.each(DAYLIGHT_SAVING_CHANGES)('adds two days to %s', (startDate, endDate) => {

@@ -1,4 +1,4 @@
-// Usage: tsx generatePictures.ts <outputDirectory> <shardIndex> <shardCount>
+// Usage: tsx generateSampleImages.ts <outputDirectory> <shardIndex> <shardCount>
 import type { CanvasKit } from 'canvaskit-wasm';
 import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
@@ -7,9 +7,13 @@ import { createImagingStandIns } from '../imaging';
 import { drawEncodedImage } from '../imaging/canvasImages';
 import { createMemoryFileStore } from '../memoryFileStore';
 import { loadCanvasKit } from '../wasm/loadCanvasKit';
-import { PICTURE_EMOJIS, type PictureFileName, type PictureName } from './pictures';
+import {
+  SAMPLE_IMAGE_EMOJIS,
+  type SampleImageFileName,
+  type SampleImageName,
+} from './sampleImages';
 
-type SceneObject = [name: PictureName, centerX: number, centerY: number, size: number];
+type SceneObject = [name: SampleImageName, centerX: number, centerY: number, size: number];
 
 const PHOTO_SIZE = { width: 720, height: 960 };
 const BACKGROUND_COLOR = '#C5D6CF';
@@ -29,8 +33,10 @@ const CLUTTERED_OBJECTS: SceneObject[] = [
   ['basket', 150, 800, 560],
 ];
 
-function readEmoji(name: PictureName): Uint8Array {
-  const codePoints = [...PICTURE_EMOJIS[name]].map((symbol) => symbol.codePointAt(0)?.toString(16));
+function readEmoji(name: SampleImageName): Uint8Array {
+  const codePoints = [...SAMPLE_IMAGE_EMOJIS[name]].map((symbol) =>
+    symbol.codePointAt(0)?.toString(16),
+  );
   return readFileSync(
     require.resolve(`@lobehub/fluent-emoji-3d/assets/${codePoints.join('-')}.webp`),
   );
@@ -52,7 +58,7 @@ function renderPhoto(canvasKit: CanvasKit, objects: SceneObject[]): Uint8Array {
   });
 }
 
-async function generatePictures(
+async function generateSampleImages(
   outputDirectory: string,
   shardIndex: number,
   shardCount: number,
@@ -61,23 +67,23 @@ async function generatePictures(
   const fileStore = createMemoryFileStore();
   const idGenerator = { generateId: randomUUID };
   const { thumbnailRenderer } = createImagingStandIns({ canvasKit, fileStore, idGenerator });
-  const names = Object.keys(PICTURE_EMOJIS) as PictureName[];
+  const names = Object.keys(SAMPLE_IMAGE_EMOJIS) as SampleImageName[];
 
-  function writePicture(fileName: PictureFileName, bytes: Uint8Array): void {
+  function writeSampleImage(fileName: SampleImageFileName, bytes: Uint8Array): void {
     writeFileSync(join(outputDirectory, fileName), bytes);
   }
 
   for (const name of names.filter((_name, index) => index % shardCount === shardIndex)) {
     await fileStore.writeFileBytes('/cache/emoji', readEmoji(name));
     await thumbnailRenderer.renderToFile('/cache/emoji', 'cutout', '/cache/thumbnail');
-    writePicture(`${name}.png`, await fileStore.readFileBytes('/cache/thumbnail'));
-    writePicture(`${name}.jpg`, renderPhoto(canvasKit, [[name, 360, 480, 420]]));
+    writeSampleImage(`${name}.png`, await fileStore.readFileBytes('/cache/thumbnail'));
+    writeSampleImage(`${name}.jpg`, renderPhoto(canvasKit, [[name, 360, 480, 420]]));
   }
   if (shardIndex === 0) {
-    writePicture('fourObjects.jpg', renderPhoto(canvasKit, FOUR_OBJECTS));
-    writePicture('noSubject.jpg', renderPhoto(canvasKit, CLUTTERED_OBJECTS));
+    writeSampleImage('fourObjects.jpg', renderPhoto(canvasKit, FOUR_OBJECTS));
+    writeSampleImage('noSubject.jpg', renderPhoto(canvasKit, CLUTTERED_OBJECTS));
   }
 }
 
 const [outputDirectory = '.', shardIndex = 0, shardCount = 1] = process.argv.slice(2);
-void generatePictures(outputDirectory, Number(shardIndex), Number(shardCount));
+void generateSampleImages(outputDirectory, Number(shardIndex), Number(shardCount));
