@@ -17,7 +17,7 @@ export function EmptyContainer({ container }: EmptyContainerProps): React.JSX.El
   return (
     <Touchable
       aria-label={t('items.detail.empty')}
-      style={[styles.area, { borderColor: colors.dashedBorder }]}
+      style={[styles.area, { borderColor: colors.strongDivider }]}
       onPress={addChild}
     >
       <Icon icon={PackageOpen} size={28} color="secondaryText" />

@@ -32,8 +32,8 @@ export function TileFrame({ item, pills, children }: TileFrameProps): React.JSX.
     >
       {children}
       <View style={styles.overlay}>
-        <View style={styles.pills}>{pills}</View>
         {isChecked !== undefined && <SelectionMark isSelected={isChecked} />}
+        <View style={styles.pills}>{pills}</View>
       </View>
       {isChecked === true && <View style={[styles.innerBorder, { borderColor: colors.primary }]} />}
     </Touchable>
@@ -42,7 +42,15 @@ export function TileFrame({ item, pills, children }: TileFrameProps): React.JSX.
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
-  overlay: { position: 'absolute', top: 6, left: 6, right: 6, flexDirection: 'row' },
-  pills: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  // In a narrow tile, the pills wrap below the selection mark.
+  overlay: {
+    position: 'absolute',
+    top: 6,
+    left: 6,
+    right: 6,
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+  },
+  pills: { flexGrow: 1, alignItems: 'flex-start', gap: spacing.xs },
   innerBorder: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: radii.card - 1 },
 });

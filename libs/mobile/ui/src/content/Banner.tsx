@@ -8,6 +8,8 @@ import { useAnnouncement } from '../useAnnouncement';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
+const MAX_INLINE_MESSAGE_LENGTH = 60;
+
 export interface BannerProps {
   message: string;
   tone?: Tone;
@@ -22,11 +24,9 @@ export function Banner({
   action,
 }: BannerProps): React.JSX.Element {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+  const isActionBelow = useIsLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH;
   const { fill, text } = tones[tone];
-  const actionButton = action && (
-    <TextButton {...action} variant="label" weight="semibold" color={text} />
-  );
+  const actionButton = action && <TextButton {...action} isInline color={text} />;
 
   useAnnouncement(tone === 'danger' ? message : undefined);
 
@@ -37,9 +37,9 @@ export function Banner({
         <Text role="alert" variant="label" color={text} style={styles.message}>
           {message}
         </Text>
-        {!isLargeText && actionButton}
+        {!isActionBelow && actionButton}
       </View>
-      {isLargeText && actionButton}
+      {isActionBelow && actionButton}
     </View>
   );
 }

@@ -20,13 +20,13 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): React.JSX.Element {
-  const gap = useIsShortScreen() ? spacing.sm : spacing.xl;
+  const gap = useIsShortScreen() ? spacing.md : spacing.xl;
 
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { gap, paddingVertical: gap }]}
+      contentContainerStyle={[styles.content, { gap }]}
     >
       <Illustration icon={icon} tone={tone} />
       <View style={styles.text}>
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   text: { gap: spacing.sm, width: '100%', maxWidth: 324 },
 });

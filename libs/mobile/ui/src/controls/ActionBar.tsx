@@ -1,11 +1,13 @@
 import { radii, spacing } from '@snipstow/design-tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
 import { useIsLargeText } from '../metrics';
 import { useTheme } from '../theme';
 import { Touchable } from './Touchable';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 export interface ActionBarProps {
   children: ReactNode;
@@ -32,6 +34,7 @@ export function ActionBarButton({
   onPress,
 }: ActionBarButtonProps): React.JSX.Element {
   const { colors } = useTheme();
+  const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const flexBasis = useIsLargeText() ? '40%' : 0;
   const backgroundColor = isPrimary ? colors.primary : colors.fill;
   const textColor = isPrimary ? 'onPrimary' : 'text';
@@ -44,7 +47,12 @@ export function ActionBarButton({
       onPress={() => onPress()}
     >
       <Icon icon={icon} color={textColor} />
-      <Text variant="small" color={textColor} isCentered>
+      <Text
+        variant="small"
+        color={textColor}
+        isCentered
+        style={isNarrowScreen && styles.narrowLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -53,6 +61,7 @@ export function ActionBarButton({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  narrowLabel: { fontSize: 11 },
   button: {
     flexGrow: 1,
     alignItems: 'center',

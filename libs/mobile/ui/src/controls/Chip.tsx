@@ -41,7 +41,7 @@ export function Chip({
   const textColor = isSelected ? 'onPrimary' : 'text';
   const chipColors = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.divider };
+    : { backgroundColor: colors.surface, borderColor: colors.chipBorder };
 
   return (
     <Touchable

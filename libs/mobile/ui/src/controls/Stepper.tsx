@@ -30,7 +30,7 @@ export function Stepper({
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.stepper, { borderColor: colors.divider }]}>
+    <View style={[styles.stepper, { borderColor: colors.chipBorder }]}>
       <IconButton
         icon={Minus}
         size={18}

@@ -31,7 +31,7 @@ export function Snackbar({ message, action }: SnackbarProps): React.JSX.Element 
           <Text aria-hidden variant="label" color="onSnackbar" style={styles.separator}>
             ·
           </Text>
-          <TextButton {...action} variant="label" weight="semibold" color="snackbarAction" />
+          <TextButton {...action} isInline color="snackbarAction" />
         </>
       )}
     </Animated.View>
