@@ -3,6 +3,7 @@ import {
   parseSearchTerms,
   type ExpiryFilter,
   type Item,
+  type ItemFilters,
   type ItemSearch,
   type SearchTerm,
 } from '@snipstow/domain';
@@ -83,11 +84,20 @@ async function buildFilterStatement(
   };
 }
 
+/** Repeats an expiry filter in a form that rejects a text match without reading its row. */
+function buildExpiryPrefilter({ expiry }: ItemFilters): string {
+  if (expiry === null || expiry === 'none') return 'true';
+  return `+item_search.rowid IN (
+    SELECT row_id FROM items WHERE is_active = 1 AND ${EXPIRY_CONDITIONS[expiry]}
+  )`;
+}
+
 /** FTS5 streams in rowid order, so a page needs no sort. Name matches come first. */
 function buildTextStatement(column: string, search: ItemSearch): Statement {
   const { tagIds } = search.filters;
   const selectMatches = `SELECT ${column} ${FROM_INDEXED_ITEMS}
-    WHERE ${buildFilterCondition(search, () => '+item_search.rowid')} AND item_search MATCH ?`;
+    WHERE ${buildExpiryPrefilter(search.filters)}
+      AND ${buildFilterCondition(search, () => '+item_search.rowid')} AND item_search MATCH ?`;
   const anyMatch = `(${buildMatchExpression(search.text)})`;
   const nameMatch = `name_words : ${anyMatch}`;
   return {

@@ -30,6 +30,7 @@ export const ITEM_SCHEMA = [
     effective_parent_id TEXT,
     repair_reason TEXT,
     child_count INTEGER NOT NULL DEFAULT 0,
+    is_empty INTEGER NOT NULL DEFAULT 1,
     descendant_count INTEGER NOT NULL DEFAULT 0,
     subtree_height INTEGER NOT NULL DEFAULT 1
   ) STRICT`,
@@ -37,7 +38,7 @@ export const ITEM_SCHEMA = [
   `CREATE INDEX items_by_parent_id ON items (parent_id)`,
   `CREATE INDEX children_by_created_at ON items (effective_parent_id, created_at) WHERE is_active = 1`,
   `CREATE INDEX children_by_name ON items (effective_parent_id, sort_name) WHERE is_active = 1`,
-  `CREATE INDEX child_containers ON items (effective_parent_id, child_count = 0, sort_name)
+  `CREATE INDEX child_containers ON items (effective_parent_id, is_empty, sort_name)
     WHERE is_active = 1 AND is_container = 1`,
   `CREATE INDEX items_by_created_at ON items (created_at) WHERE is_active = 1`,
   `CREATE INDEX items_by_name ON items (sort_name) WHERE is_active = 1`,
@@ -55,6 +56,11 @@ export const ITEM_SCHEMA = [
   `CREATE TRIGGER update_child_counts AFTER UPDATE OF effective_parent_id ON items BEGIN
     UPDATE items SET child_count = child_count - 1 WHERE id = old.effective_parent_id;
     UPDATE items SET child_count = child_count + 1 WHERE id = new.effective_parent_id;
+  END`,
+  // Indexes contain is_empty instead of child_count, so most moves leave the parents' entries alone.
+  `CREATE TRIGGER update_is_empty AFTER UPDATE OF child_count ON items
+  WHEN new.is_empty <> (new.child_count = 0) BEGIN
+    UPDATE items SET is_empty = (child_count = 0) WHERE row_id = new.row_id;
   END`,
 
   `CREATE TABLE item_totals (active_count INTEGER NOT NULL) STRICT`,

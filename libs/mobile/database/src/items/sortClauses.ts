@@ -6,4 +6,4 @@ export const SORT_CLAUSES = {
 } satisfies Record<SortOrder, string>;
 
 /** Containers that hold something come first. */
-export const PICKER_SORT_CLAUSE = 'ORDER BY items.child_count = 0, items.sort_name, items.row_id';
+export const PICKER_SORT_CLAUSE = 'ORDER BY items.is_empty, items.sort_name, items.row_id';

@@ -8,15 +8,14 @@ export interface SubtreeSize {
   descendantCount: number;
 }
 
-// A child without children has descendant_count 0 and subtree_height 1, so only the others are
-// read. The condition is written so that it matches a range of the child_containers index.
+// A child without children has descendant_count 0 and subtree_height 1, so only the others are read.
 const UPDATE_FROM_CHILDREN = `
   UPDATE items SET (descendant_count, subtree_height) = (
     SELECT items.child_count + coalesce(sum(child.descendant_count), 0),
       1 + coalesce(max(child.subtree_height), min(1, items.child_count))
     FROM items AS child
     WHERE child.effective_parent_id = items.id AND child.is_active = 1 AND child.is_container = 1
-      AND (child.child_count = 0) = 0
+      AND child.is_empty = 0
   )
   WHERE id IN ${JSON_LIST}`;
 

@@ -21,10 +21,12 @@ interface StateCount {
 
 const IS_DATED = 'items.is_active = 1 AND items.expiry_date IS NOT NULL';
 
-// The alphabetical order of these values is also the order of urgency.
-const EXPIRY_STATE = `CASE
-  WHEN ${IS_EXPIRED} THEN 'expired' WHEN ${IS_EXPIRING_SOON} THEN 'expiringSoon' ELSE 'valid'
-END`;
+// In order of urgency. Each condition is a range of the expiry index.
+const STATE_CONDITIONS: readonly [ExpiryState, string][] = [
+  ['expired', IS_EXPIRED],
+  ['expiringSoon', IS_EXPIRING_SOON],
+  ['valid', `items.expiry_date >= :today AND NOT ${IS_EXPIRING_SOON}`],
+];
 
 export async function hasDatedItems(executor: SqlExecutor): Promise<boolean> {
   const sql = `SELECT EXISTS (SELECT 1 FROM items WHERE ${IS_DATED})`;
@@ -35,9 +37,13 @@ export async function countDatedItems(
   executor: SqlExecutor,
   criteria: AttentionCriteria,
 ): Promise<ExpiryCounts> {
+  const countQueries = STATE_CONDITIONS.map(
+    ([state, condition]) =>
+      `SELECT '${state}' AS state, count(*) AS itemCount
+       FROM items WHERE ${IS_DATED} AND ${condition} HAVING itemCount > 0`,
+  );
   const rows = await bindCriteria(executor, criteria).execute<StateCount>(
-    `SELECT ${EXPIRY_STATE} AS state, count(*) AS itemCount
-     FROM items WHERE ${IS_DATED} GROUP BY state`,
+    countQueries.join(' UNION ALL '),
   );
   return Object.fromEntries(rows.map((row) => [row.state, row.itemCount]));
 }
@@ -48,9 +54,14 @@ export function listDatedItems(
   criteria: AttentionCriteria,
   page: Page,
 ): Promise<Item[]> {
+  const rowIdQueries = STATE_CONDITIONS.map(
+    ([, condition]) => `SELECT * FROM (
+      SELECT row_id FROM items WHERE ${IS_DATED} AND ${condition} ORDER BY expiry_date, row_id
+    )`,
+  );
   return selectPageOfItems(
     bindCriteria(executor, criteria),
-    `SELECT row_id FROM items WHERE ${IS_DATED} ORDER BY ${EXPIRY_STATE}, expiry_date, row_id`,
+    rowIdQueries.join(' UNION ALL '),
     [],
     page,
   );

@@ -9,14 +9,16 @@ import {
   type Tag,
 } from '@snipstow/domain';
 import { selectItems } from '../items/itemRows';
-import { JSON_LIST } from '../sql';
+import { JSON_LIST, selectJsonRows } from '../sql';
 
 const ROW_IDS_OF_ITEMS = `(SELECT row_id FROM items WHERE id IN ${JSON_LIST})`;
 
 /** The most used tag comes first. */
 export function listTags(executor: SqlExecutor): Promise<Tag[]> {
-  return executor.execute(
-    'SELECT id, name, color, item_count AS itemCount FROM tags ORDER BY item_count DESC, id',
+  return selectJsonRows(
+    executor,
+    `SELECT json_object('id', id, 'name', name, 'color', color, 'itemCount', item_count)
+     FROM tags ORDER BY item_count DESC, id`,
   );
 }
 

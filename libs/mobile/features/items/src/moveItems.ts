@@ -1,9 +1,13 @@
 import type { SqlExecutor } from '@snipstow/core';
-import { insertMoveBatch, listRepairedItems } from '@snipstow/database';
-import { assertValidMove, type LocatedItem, type MoveBatch } from '@snipstow/domain';
+import {
+  attachPaths,
+  insertMoveBatch,
+  listItemsByIds,
+  listRepairedItems,
+} from '@snipstow/database';
+import { assertValidMove, isActiveItem, type Item, type MoveBatch } from '@snipstow/domain';
 import { loadDestination, loadMovedSubtrees } from './destinations';
 import { runItemTransaction, saveItemEdits, type ItemServices } from './itemTransaction';
-import { listLocatedItems } from './readItems';
 
 /**
  * Makes the top level the stored parent of items that repair put there for a cycle or for depth.
@@ -19,9 +23,16 @@ export async function detachRepairedItems(
   await saveItemEdits(services, transaction, edits);
 }
 
-function selectTopmostItems(items: readonly LocatedItem[]): LocatedItem[] {
-  const itemIds = new Set(items.map((item) => item.id));
-  return items.filter((item) => !item.path.some((ancestor) => itemIds.has(ancestor.id)));
+/** Omits each item that is inside another of the given items. */
+async function listTopmostItems(
+  executor: SqlExecutor,
+  itemIds: readonly string[],
+): Promise<Item[]> {
+  const items = (await listItemsByIds(executor, itemIds)).filter(isActiveItem);
+  const containerIds = new Set(items.filter((item) => item.childCount > 0).map((item) => item.id));
+  if (containerIds.size === 0) return items;
+  const locatedItems = await attachPaths(executor, items);
+  return locatedItems.filter(({ path }) => !path.some((ancestor) => containerIds.has(ancestor.id)));
 }
 
 export async function moveItemsInTransaction(
@@ -36,7 +47,7 @@ export async function moveItemsInTransaction(
     await loadDestination(transaction, destinationId),
   );
 
-  const items = selectTopmostItems(await listLocatedItems(transaction, itemIds));
+  const items = await listTopmostItems(transaction, itemIds);
   const edits = items
     .filter((item) => item.parentId !== destinationId)
     .map((item) => ({ item, changes: { parentId: destinationId } }));

@@ -101,7 +101,7 @@ describe('filters', () => {
       isContainer: false,
     });
     await insertItem(services, { name: 'Bag', tagNames: ['travel'] });
-    await insertItem(services, { name: 'Box' });
+    await insertItem(services, { name: 'Box', expiryDate: '2020-01-01' });
   });
 
   it.each([
@@ -110,6 +110,7 @@ describe('filters', () => {
     ['', { tagIds: ['travel', 'cables'] }, ['Adapter']],
     ['', { containersOnly: true }, ['Bag', 'Box']],
     ['b', { tagIds: ['travel'] }, ['Bag']],
+    ['b', { expiry: 'expired' }, ['Box']],
   ])('with the text %j and %j returns %j', async (text, filters, expectedNames) => {
     expect(await searchNames(services, text, filters)).toEqual(expectedNames);
   });
