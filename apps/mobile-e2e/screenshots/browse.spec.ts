@@ -84,3 +84,33 @@ test('items at the limits', async ({ page }) => {
   await pressButton(page, 'View photo');
   await captureScreenshot(page, 'edge-missing-photo');
 });
+
+test('selection in search results', async ({ page }) => {
+  await openScenario(page, 'demo');
+  await searchArchive(page, 'win');
+  await pressButton(page, 'Select');
+  await page.getByRole('checkbox', { name: /^Winter gloves/ }).click();
+  await captureScreenshot(page, 'search-selection');
+});
+
+test('a reminder for a removed item', async ({ page }) => {
+  await openScenario(page, 'demo');
+  await page.evaluate(() =>
+    globalThis.preview.services.notificationScheduler.pressNotification({ itemId: 'removed' }),
+  );
+  await page.getByText('This item is gone').waitFor();
+  await captureScreenshot(page, 'browse-item-removed');
+});
+
+test('a rendering error', async ({ page }) => {
+  await openScenario(page, 'demo');
+  await page.getByRole('button', { name: /need attention/ }).waitFor();
+  await page.evaluate(() => {
+    globalThis.preview.services.fileStore.getUri = () => {
+      throw new Error('getUri failed');
+    };
+    globalThis.preview.services.settingsStore.setState({ sortOrder: 'name' });
+  });
+  await page.getByRole('button', { name: 'Restart' }).waitFor();
+  await captureScreenshot(page, 'browse-crash');
+});

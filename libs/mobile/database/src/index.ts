@@ -7,7 +7,7 @@ export * from './items/itemQueries';
 export * from './items/itemSearch';
 export * from './items/itemWrites';
 export * from './items/subtreeSizes';
-export * from './migrateDatabase';
+export { migrateDatabase } from './migrateDatabase';
 export * from './moves/moveRepository';
 export * from './page';
 export * from './reminders';

@@ -1,5 +1,6 @@
 import { createMemoryDatabase } from '@snipstow/dev/testing';
-import { migrateDatabase } from './migrateDatabase';
+import { createHash } from 'node:crypto';
+import { migrateDatabase, MIGRATIONS } from './migrateDatabase';
 import { selectNumber, selectValues } from './sql';
 
 const FIRST_MIGRATION = ['CREATE TABLE first (value)'];
@@ -36,3 +37,13 @@ it('refuses a database from a newer release', async () => {
 
   await expect(migrateDatabase(database)).rejects.toMatchObject({ code: 'newerDatabase' });
 });
+
+// An installed app never runs a migration again. To change the schema, append a migration.
+it.each([[1, '0937233bde9dbd41f56068399396228395f2aebb']])(
+  'keeps the statements of migration %i',
+  (version, expectedDigest) => {
+    const sql = MIGRATIONS[version - 1].join(';').replace(/\s+/g, ' ');
+
+    expect(createHash('sha1').update(sql).digest('hex')).toBe(expectedDigest);
+  },
+);

@@ -12,7 +12,7 @@ import { TAG_SCHEMA } from './tags/schema';
 type Migration = readonly string[];
 
 /** Migration N sets `user_version` to N. Never change a released migration: append one. */
-const MIGRATIONS: readonly Migration[] = [
+export const MIGRATIONS: readonly Migration[] = [
   [ITEM_SCHEMA, TAG_SCHEMA, MOVE_SCHEMA, CAPTURE_SCHEMA, REMINDER_SCHEMA, SYNC_SCHEMA].flat(),
 ];
 

@@ -1,7 +1,13 @@
 import { insertNestedItems, listChildNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
-import { advanceTimers, pressButtons, renderApp } from '@snipstow/dev/testing/screens';
-import { screen } from '@testing-library/react-native';
+import {
+  advanceTimers,
+  completeAnimations,
+  pressButtons,
+  pressControl,
+  renderApp,
+} from '@snipstow/dev/testing/screens';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 let services, user, shelf;
 
@@ -60,4 +66,25 @@ it('disables a batch in the history once it is undone', async () => {
   await pressButtons(user, 'Move history');
 
   expect(await screen.findByRole('button', { name: 'Undo 1 item to Shelf' })).toBeDisabled();
+});
+
+it('creates a container inside the empty container that is selected', async () => {
+  await act(() => insertItem(services, { name: 'Cellar' }));
+  await pressControl(user, 'Cellar, Empty', 'radio');
+
+  await pressButtons(user, 'New container');
+
+  expect(screen.getByText('Goes inside Cellar')).toBeOnTheScreen();
+});
+
+it('undoes once on a double tap in the history', async () => {
+  await moveToRecentShelf();
+  await pressButtons(user, 'Back', 'Move history');
+  const undoButton = screen.getByRole('button', { name: 'Undo 1 item to Shelf' });
+
+  fireEvent.press(undoButton);
+  fireEvent.press(undoButton);
+  await completeAnimations();
+
+  expect(screen.getByText('1 of 1 restored')).toBeOnTheScreen();
 });

@@ -84,3 +84,13 @@ it('deselects an item that leaves the list', async () => {
 
   expect(await screen.findByText('0 selected')).toBeOnTheScreen();
 });
+
+it('adds comma-separated text as separate tags', async () => {
+  const user = await selectOnHome(/^Box/);
+  await pressButtons(user, 'Add tag');
+
+  await user.paste(screen.getByLabelText('Tag'), 'winter, wool');
+  await pressButtons(user, 'Create “winter, wool”');
+
+  expect(await searchNames(services, '', { tagIds: ['winter', 'wool'] })).toEqual(['Box']);
+});
