@@ -45,10 +45,18 @@ function installBackHandler(): void {
   });
 }
 
+/** A browser scrolls a clipping view to reveal a control, which would displace an opening sheet. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
 /** Adds the parts of React Native that the app uses and react-native-web lacks. */
 export function installPolyfills(): void {
   installSetColorScheme();
   installBackHandler();
+  addEventListener('scroll', resetClippedScroll, { capture: true });
   interceptProps<SwitchProps>(Switch, (props) => ({
     ...props,
     activeThumbColor: props.thumbColor,

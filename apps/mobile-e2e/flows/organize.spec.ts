@@ -60,3 +60,12 @@ test('a double tap zooms the original photo', async ({ page }) => {
 
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(1000);
 });
+
+test('Escape ends Selection mode, like Android Back', async ({ page }) => {
+  await pressButton(page, 'Select');
+  await page.getByText('0 selected').waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('tab', { name: 'Archive' })).toBeVisible();
+});

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 /** Intercepts Android Back while `isEnabled`. The handler that was enabled last has priority. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
+    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
