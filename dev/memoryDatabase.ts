@@ -41,7 +41,7 @@ export async function createMemoryDatabase(): Promise<MemoryDatabase> {
   async function execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
     if (statementHook !== null) await statementHook(sql);
     try {
-      // Like op-sqlite on a phone, `prepare` compiles only the first statement of `sql`.
+      // `prepare` compiles only the first statement of `sql`, which is all that SqlExecutor allows.
       const statement = statementsBySql.get(sql) ?? connection.prepare(sql);
       statementsBySql.set(sql, statement);
       return readRows(statement, parameters);

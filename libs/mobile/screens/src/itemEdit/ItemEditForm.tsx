@@ -49,7 +49,7 @@ export function ItemEditForm({ item }: ItemEditFormProps): React.JSX.Element {
               onLibraryPress={pickPhoto}
             />
           }
-          photoControls={<PhotoNotice editor={imageEditor} />}
+          photoNotice={<PhotoNotice editor={imageEditor} />}
           hasUnsavedPhoto={imageEditor.isChanged || imageEditor.isProcessing}
           isSaveDisabled={imageEditor.isProcessing}
           onSave={(_fields, changedFields) => saveChanges(changedFields)}

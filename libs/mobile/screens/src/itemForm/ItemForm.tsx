@@ -23,7 +23,7 @@ export interface ItemFormProps {
   /** Shown beside the name. */
   photo: ReactNode;
   /** Shown below the photo and the name. */
-  photoControls?: ReactNode;
+  photoNotice?: ReactNode;
   hasUnsavedPhoto?: boolean;
   isSaveDisabled?: boolean;
   /** After it resolves, the form returns to the parent's view. A rejection shows in the form. */
@@ -35,7 +35,7 @@ export function ItemForm({
   title,
   item,
   photo,
-  photoControls,
+  photoNotice,
   hasUnsavedPhoto = false,
   isSaveDisabled = false,
   onSave,
@@ -104,7 +104,7 @@ export function ItemForm({
         }
       >
         <FormProvider {...form}>
-          <ItemFormFields item={item} photo={photo} photoControls={photoControls} />
+          <ItemFormFields item={item} photo={photo} photoNotice={photoNotice} />
         </FormProvider>
         {item && (
           <Button

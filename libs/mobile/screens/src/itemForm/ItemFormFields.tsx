@@ -14,13 +14,13 @@ import { TagField } from './TagField';
 export interface ItemFormFieldsProps {
   item: Item | undefined;
   photo: ReactNode;
-  photoControls: ReactNode;
+  photoNotice: ReactNode;
 }
 
 export function ItemFormFields({
   item,
   photo,
-  photoControls,
+  photoNotice,
 }: ItemFormFieldsProps): React.JSX.Element {
   const { t } = useTranslation();
   const { control } = useFormContext<ItemFormValues>();
@@ -48,7 +48,7 @@ export function ItemFormFields({
           />
         </View>
       </View>
-      {photoControls}
+      {photoNotice}
       <LocationField itemId={item?.id} parentId={parentId.value} onChange={parentId.onChange} />
       <TagField value={tags.value} onChange={tags.onChange} />
       <ListGroup>
