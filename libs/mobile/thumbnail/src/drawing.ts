@@ -18,7 +18,7 @@ export type SkiaApi = Pick<
 const TILE_MODE_CLAMP = 0 as TileMode.Clamp;
 export const TILE_MODE_DECAL = 3 as TileMode.Decal;
 const FILTER_MODE_LINEAR = 1 as FilterMode.Linear;
-const MIPMAP_MODE_LINEAR = 2 as MipmapMode.Linear;
+const MIPMAP_MODE_NEAREST = 1 as MipmapMode.Nearest;
 
 interface SkiaObject {
   dispose: () => void;
@@ -61,13 +61,16 @@ export function drawToImage(
   return addDisposable(surface.makeImageSnapshot());
 }
 
-/** A shader downscales with mipmaps; the native `drawImageRectOptions` ignores them and aliases. */
+/**
+ * A shader downscales with mipmaps; the native `drawImageRectOptions` ignores them and aliases.
+ * It samples one mipmap level, because blending two is several times slower on a CPU surface.
+ */
 export function createImagePaint({ skia, addDisposable }: DrawingContext, image: SkImage): SkPaint {
   const shader = image.makeShaderOptions(
     TILE_MODE_CLAMP,
     TILE_MODE_CLAMP,
     FILTER_MODE_LINEAR,
-    MIPMAP_MODE_LINEAR,
+    MIPMAP_MODE_NEAREST,
   );
   const paint = addDisposable(skia.Paint());
   paint.setAntiAlias(true);

@@ -11,16 +11,18 @@ const MIN_SUBJECT_ALPHA = 48;
 export function findSubjectBounds(context: DrawingContext, cutout: SkImage): SkRect {
   const cutoutBounds = { x: 0, y: 0, width: cutout.width(), height: cutout.height() };
   const scale = SCAN_SIZE / Math.max(cutoutBounds.width, cutoutBounds.height);
-  const reducedCutout = drawToImage(context, { width: SCAN_SIZE, height: SCAN_SIZE }, (canvas) => {
+  const width = Math.ceil(cutoutBounds.width * scale);
+  const height = Math.ceil(cutoutBounds.height * scale);
+  const reducedCutout = drawToImage(context, { width, height }, (canvas) => {
     canvas.scale(scale, scale);
     canvas.drawRect(cutoutBounds, createImagePaint(context, cutout));
   });
   const pixels = readPremultipliedPixels(reducedCutout);
 
-  let [left, top, right, bottom] = [SCAN_SIZE, SCAN_SIZE, 0, 0];
-  for (let y = 0; y < SCAN_SIZE; y += 1) {
-    for (let x = 0; x < SCAN_SIZE; x += 1) {
-      const alpha = pixels[(y * SCAN_SIZE + x) * 4 + 3] ?? 0;
+  let [left, top, right, bottom] = [width, height, 0, 0];
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1) {
+      const alpha = pixels[(y * width + x) * 4 + 3] ?? 0;
       if (alpha < MIN_SUBJECT_ALPHA) continue;
       if (x < left) left = x;
       if (x >= right) right = x + 1;

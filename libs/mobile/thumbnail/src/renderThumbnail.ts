@@ -1,5 +1,5 @@
-import type { SkImage, SkImageFilter, SkPaint, SkRect } from '@shopify/react-native-skia';
-import type { ThumbnailStyle } from '@snipstow/core';
+import type { SkCanvas, SkImage, SkImageFilter, SkPaint, SkRect } from '@shopify/react-native-skia';
+import type { ImageSize, ThumbnailStyle } from '@snipstow/core';
 import {
   createImagePaint,
   drawToImage,
@@ -23,6 +23,7 @@ const CONTENT_LAYOUTS = {
 // around that value gives a round, antialiased 6 px outline.
 const OUTLINE_BLUR_SIGMA = 4;
 const OUTLINE_ALPHA_RAMP = { start: 0.047, end: 0.087 };
+const OUTLINE_MARGIN = 8;
 
 // Faint mask noise gets no outline, and translucent parts get a full one.
 const SILHOUETTE_ALPHA_RAMP = { start: 0.2, end: 0.6 };
@@ -42,14 +43,30 @@ function getCenterSquare(photo: SkImage): SkRect {
   };
 }
 
-/** Centers the subject, or the photo's center square, in the thumbnail. */
-function drawContent(context: DrawingContext, source: SkImage, style: ThumbnailStyle): SkImage {
-  const bounds = style === 'cutout' ? findSubjectBounds(context, source) : getCenterSquare(source);
+/** Draws `image` with its center at the origin of `canvas`. */
+function drawCenteredImage(canvas: SkCanvas, image: SkImage, paint: SkPaint): void {
+  canvas.drawImage(image, -image.width() / 2, -image.height() / 2, paint);
+}
+
+/** An image with even sides stays aligned to the pixel grid when it is centered. */
+function roundUpToEven(length: number): number {
+  return Math.ceil(length / 2) * 2;
+}
+
+/** Scales `bounds` of `source` into an image without padding, since filters cost time per pixel. */
+function drawContent(
+  context: DrawingContext,
+  source: SkImage,
+  bounds: SkRect,
+  style: ThumbnailStyle,
+): SkImage {
   const { size, cornerRadius } = CONTENT_LAYOUTS[style];
   const scale = size / Math.max(bounds.width, bounds.height);
+  const width = roundUpToEven(bounds.width * scale);
+  const height = roundUpToEven(bounds.height * scale);
 
-  return drawToImage(context, THUMBNAIL_SIZE, (canvas) => {
-    canvas.translate(THUMBNAIL_SIZE.width / 2, THUMBNAIL_SIZE.height / 2);
+  return drawToImage(context, { width, height }, (canvas) => {
+    canvas.translate(width / 2, height / 2);
     canvas.scale(scale, scale);
     canvas.translate(-bounds.x - bounds.width / 2, -bounds.y - bounds.height / 2);
     canvas.drawRRect(
@@ -89,23 +106,27 @@ function drawOutline(context: DrawingContext, content: SkImage): SkImage {
     skia.ImageFilter.MakeBlur(OUTLINE_BLUR_SIGMA, OUTLINE_BLUR_SIGMA, TILE_MODE_DECAL, silhouette),
   );
   const outline = createWhiteRampFilter(context, OUTLINE_ALPHA_RAMP, blurredSilhouette);
+  const width = content.width() + 2 * OUTLINE_MARGIN;
+  const height = content.height() + 2 * OUTLINE_MARGIN;
 
-  return drawToImage(context, THUMBNAIL_SIZE, (canvas) => {
-    canvas.drawImage(content, 0, 0, createFilterPaint(context, outline));
+  return drawToImage(context, { width, height }, (canvas) => {
+    canvas.drawImage(content, OUTLINE_MARGIN, OUTLINE_MARGIN, createFilterPaint(context, outline));
   });
 }
 
 function drawLayers(context: DrawingContext, content: SkImage, outline: SkImage): SkImage {
   const { skia, addDisposable } = context;
   return drawToImage(context, THUMBNAIL_SIZE, (canvas) => {
+    canvas.translate(THUMBNAIL_SIZE.width / 2, THUMBNAIL_SIZE.height / 2);
     for (const { offsetY, sigma, color } of SHADOWS) {
       const shadow = addDisposable(
         skia.ImageFilter.MakeDropShadowOnly(0, offsetY, sigma, sigma, skia.Color(color)),
       );
-      canvas.drawImage(outline, 0, 0, createFilterPaint(context, shadow));
+      drawCenteredImage(canvas, outline, createFilterPaint(context, shadow));
     }
-    canvas.drawImage(outline, 0, 0);
-    canvas.drawImage(content, 0, 0);
+    const defaultPaint = addDisposable(skia.Paint());
+    drawCenteredImage(canvas, outline, defaultPaint);
+    drawCenteredImage(canvas, content, defaultPaint);
   });
 }
 
@@ -116,7 +137,10 @@ export function renderThumbnail(
   style: ThumbnailStyle,
 ): Uint8Array {
   return runInDrawingContext(skia, (context) => {
-    const content = drawContent(context, decodeImage(context, sourceBytes), style);
+    const source = decodeImage(context, sourceBytes);
+    const bounds =
+      style === 'cutout' ? findSubjectBounds(context, source) : getCenterSquare(source);
+    const content = drawContent(context, source, bounds, style);
     return drawLayers(context, content, drawOutline(context, content)).encodeToBytes();
   });
 }
