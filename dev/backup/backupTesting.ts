@@ -9,7 +9,7 @@ import {
   type RestoreOptions,
   type RestoreResult,
 } from '@snipstow/feature-backup';
-import { serializeArchive } from '../faults/archiveState';
+import { readTables } from '../faults/archiveState';
 import { writeTemporaryFile } from '../temporaryFile';
 import type { TestServices } from '../testing';
 
@@ -75,7 +75,7 @@ export function readImageFiles({ fileStore }: TestServices): Record<string, stri
 /** Returns everything that a failed restore must leave as it was. */
 export async function readDeviceState(services: TestServices): Promise<unknown> {
   return {
-    archive: await serializeArchive(services),
+    tables: await readTables(services),
     imageFiles: readImageFiles(services),
     settings: services.settingsStore.getState(),
   };

@@ -1,5 +1,5 @@
 import { resolveImagePath, type ImageSize } from '@snipstow/core';
-import { listChildren, listDraftImagePaths, listItemImagePaths } from '@snipstow/database';
+import { listChildren } from '@snipstow/database';
 import type { Item } from '@snipstow/domain';
 import {
   createCaptureServices,
@@ -11,14 +11,20 @@ import { createTestServices, type TestServices } from '../testing';
 import { readImageFile, readPixels } from '../imaging/canvasImages';
 import { createTestPhoto, type TestPhotoOptions } from '../imaging/testPhoto';
 
+export { listUnreferencedFiles } from '../faults/archiveState';
+
 export type CaptureTestServices = TestServices & CaptureServices;
 
-/** A thumbnail is a copy of its source here, because CanvasKit takes 0.4 s to render one. */
-export async function createCaptureTestServices(): Promise<CaptureTestServices> {
-  const services = await createTestServices();
+/** Changes `services` and returns it. */
+export function addCaptureServices(services: TestServices): CaptureTestServices {
+  // A thumbnail is a copy of its source here, because CanvasKit takes 0.4 s to render one.
   services.thumbnailRenderer.renderToFile = (sourcePath, _style, outputPath) =>
     services.fileStore.copyFile(sourcePath, outputPath);
-  return createCaptureServices(services);
+  return Object.assign(services, createCaptureServices(services));
+}
+
+export async function createCaptureTestServices(): Promise<CaptureTestServices> {
+  return addCaptureServices(await createTestServices());
 }
 
 /** Each element of `photos` is a file's bytes or the options of a generated photo. */
@@ -43,20 +49,6 @@ export async function listCapturedItems(
 
 export function getStoredImageSize(services: TestServices, imagePath: string): Promise<ImageSize> {
   return services.imageProcessor.getImageSize(resolveImagePath(services.fileStore, imagePath));
-}
-
-/** Lists the temporary files, and the image files that no item or draft references. */
-export async function listUnreferencedFiles({
-  database,
-  fileStore,
-}: TestServices): Promise<string[]> {
-  const referencedPaths = [
-    ...(await listDraftImagePaths(database)),
-    ...(await listItemImagePaths(database, { includesUnpushedTombstones: false })),
-  ].map((imagePath) => resolveImagePath(fileStore, imagePath));
-  return [fileStore.dataDirectory, fileStore.cacheDirectory]
-    .flatMap(fileStore.listFilePaths)
-    .filter((path) => !referencedPaths.includes(path));
 }
 
 /** A test photo has no white, so a white first opaque pixel can only be the outline. */

@@ -2,30 +2,48 @@ import { resolveImagePath } from '@snipstow/core';
 import { listDraftImagePaths, listItemImagePaths } from '@snipstow/database';
 import type { TestServices } from '../testing';
 
-const STATE_QUERIES = [
-  'SELECT * FROM items',
-  'SELECT * FROM item_totals',
-  'SELECT rowid FROM item_search',
-  'SELECT * FROM tags',
-  'SELECT * FROM item_tags',
-  'SELECT * FROM move_batches',
-  'SELECT * FROM move_entries',
-];
+// This omits the search index, whose type is `virtual`, and its `shadow` tables.
+const TABLE_NAME_QUERY = `SELECT name FROM pragma_table_list
+  WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY name`;
 
-/** Serializes the items and everything derived from them, for comparison. */
-export async function serializeArchive({ database }: TestServices): Promise<string> {
-  return JSON.stringify(await Promise.all(STATE_QUERIES.map((sql) => database.execute(sql))));
+/** Returns the rows of every table, by table name. */
+export async function readTables({ database }: TestServices): Promise<Record<string, unknown[]>> {
+  const rowsByTable: Record<string, unknown[]> = {
+    item_search: await database.execute('SELECT rowid FROM item_search'),
+  };
+  for (const { name } of await database.execute<{ name: string }>(TABLE_NAME_QUERY)) {
+    rowsByTable[name] = await database.execute(`SELECT * FROM ${name}`);
+  }
+  return rowsByTable;
 }
 
-/** Returns the image paths that an item or a draft references but that do not exist. */
-export async function listMissingImagePaths({
-  database,
-  fileStore,
-}: TestServices): Promise<string[]> {
+/** Returns the absolute paths of the images that an item or a draft references. */
+async function listReferencedPaths({ database, fileStore }: TestServices): Promise<string[]> {
   const itemPaths = await listItemImagePaths(database, { includesUnpushedTombstones: false });
   const draftPaths = await listDraftImagePaths(database);
-  const filePaths = new Set(fileStore.listFilePaths(fileStore.dataDirectory));
-  return [...itemPaths, ...draftPaths].filter(
-    (imagePath) => !filePaths.has(resolveImagePath(fileStore, imagePath)),
+  return [...itemPaths, ...draftPaths].map((imagePath) => resolveImagePath(fileStore, imagePath));
+}
+
+/** Returns every table, the content of every referenced image, and the settings. */
+export async function readArchiveState(services: TestServices): Promise<unknown> {
+  const images = (await listReferencedPaths(services)).map((path) =>
+    Buffer.from(services.fileStore.nodes.get(path)?.bytes ?? []).toString('hex'),
   );
+  const settings = services.settingsStore.getState();
+  return { tables: await readTables(services), images, settings };
+}
+
+/** Lists the images that an item or a draft references but that do not exist. */
+export async function listMissingImagePaths(services: TestServices): Promise<string[]> {
+  const referencedPaths = await listReferencedPaths(services);
+  return referencedPaths.filter((path) => !services.fileStore.nodes.has(path));
+}
+
+/** Lists the temporary files, and the image files that no item or draft references. */
+export async function listUnreferencedFiles(services: TestServices): Promise<string[]> {
+  const { cacheDirectory, dataDirectory, listFilePaths } = services.fileStore;
+  const referencedPaths = await listReferencedPaths(services);
+  return [dataDirectory, cacheDirectory]
+    .flatMap(listFilePaths)
+    .filter((path) => !referencedPaths.includes(path));
 }

@@ -1,6 +1,7 @@
-import { failEachStep } from '@snipstow/dev/faults/failEachStep';
-import { insertItem, insertItemWithImages } from '@snipstow/dev/testing';
+import { failEachStep, failEachStepAndRetry } from '@snipstow/dev/faults/failEachStep';
+import { insertItem, insertItemWithImages, relaunchServices } from '@snipstow/dev/testing';
 import { createItem } from './createItem';
+import { deleteUnreferencedFiles } from './imageFiles';
 import { markItemSeen, restoreLastSeenAt } from './lastSeen';
 import { undoMoveBatch } from './moveHistory';
 import { moveItems } from './moveItems';
@@ -25,6 +26,8 @@ const WRITES = {
   createItem: (services, { box }) => createItem(services, { parentId: box.id, tagNames: ['new'] }),
   updateItem: (services, { box, shelf }) =>
     updateItem(services, box.id, { name: 'Crate', parentId: shelf.id, images: NO_IMAGES }),
+  'updateItem with an expiry date': (services, { box }) =>
+    updateItem(services, box.id, { expiryDate: '2026-12-31' }),
   markItemSeen: (services, { box }) => markItemSeen(services, box.id),
   restoreLastSeenAt: (services, { box }) => restoreLastSeenAt(services, box.id, 0),
   moveItems: (services, { box, shelf }) => moveItems(services, [box.id], shelf.id),
@@ -43,16 +46,27 @@ const WRITES = {
 };
 
 it.each(Object.entries(WRITES))('%s is atomic when any one step fails', async (_name, write) => {
-  const outcomes = await failEachStep(async (services) => {
+  const violations = await failEachStep(async (services) => {
     const archive = await insertArchive(services);
     return () => write(services, archive);
   });
 
-  for (const outcome of outcomes) {
-    expect(outcome).toEqual({
-      ...outcome,
-      state: outcome.isRejected ? 'old' : 'new',
-      missingImagePaths: [],
-    });
+  expect(violations).toEqual([]);
+});
+
+it('deleteUnreferencedFiles resumes after any one step fails', async () => {
+  async function arrangeCleanup(services) {
+    await insertArchive(services);
+    await services.fileStore.appendText('/data/images/unreferenced.jpg', 'photo');
+    await services.fileStore.appendText('/data/images/unreferenced.png', 'thumbnail');
+    return () => deleteUnreferencedFiles(relaunchServices(services));
   }
+  const readFiles = async ({ fileStore }) => Object.fromEntries(fileStore.nodes);
+
+  const violations = await failEachStepAndRetry(arrangeCleanup, {
+    readUnits: readFiles,
+    readFinalState: readFiles,
+  });
+
+  expect(violations).toEqual([]);
 });
