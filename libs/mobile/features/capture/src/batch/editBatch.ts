@@ -1,6 +1,7 @@
 import type { ThumbnailStyle } from '@snipstow/core';
 import type { CutoutFallbackReason } from '@snipstow/database';
-import { addTagToItems, deleteItems, getActiveItem, updateItem } from '@snipstow/feature-items';
+import type { Item } from '@snipstow/domain';
+import { addTagToItems, deleteItems, updateItem } from '@snipstow/feature-items';
 import type { CaptureServices } from '../captureServices';
 import { discardDraft } from '../drafts/reviewDraft';
 import { createItemImages } from '../editImages';
@@ -16,9 +17,16 @@ export interface BatchDetails {
   tagNames: string[];
 }
 
-async function refreshEntry(services: CaptureServices, entry: SavedEntry): Promise<void> {
-  const item = await getActiveItem(services.database, entry.item.id);
-  setEntry(services.batchStore, { ...entry, item });
+/** Reads nothing from the database, so it cannot fail after the commit that stored `changes`. */
+function updateEntryItem(
+  { batchStore }: CaptureServices,
+  entryId: string,
+  changes: Partial<Item>,
+): void {
+  const entry = findEntry(batchStore, entryId);
+  if (entry?.status === 'saved') {
+    setEntry(batchStore, { ...entry, item: { ...entry.item, ...changes } });
+  }
 }
 
 /** Removes a photo in any state, also one that the queue saves while this waits. */
@@ -37,14 +45,14 @@ export async function setEntryStyle(
   entry: SavedEntry,
   style: ThumbnailStyle,
 ): Promise<CutoutFallbackReason | null> {
-  const fallbackReason = await services.imageMutex.runExclusive(() =>
+  const { images, fallbackReason } = await services.imageMutex.runExclusive(() =>
     runInFileScope(services, async (scope) => {
       const result = await createItemImages(scope, entry.item.photoPath, style);
       await updateItem(services, entry.item.id, { images: result.images });
-      return result.fallbackReason;
+      return result;
     }),
   );
-  await refreshEntry(services, entry);
+  updateEntryItem(services, entry.id, images);
   return fallbackReason;
 }
 
@@ -59,7 +67,7 @@ export async function saveBatchDetails(
     if (entry?.status === 'failed') throw entry.error;
     if (entry?.status === 'saved' && entry.item.name !== name.trim()) {
       await updateItem(services, entry.item.id, { name });
-      await refreshEntry(services, entry);
+      updateEntryItem(services, entryId, { name: name.trim() });
     }
   }
   if (tagNames.length === 0) return;

@@ -22,7 +22,7 @@ export function createDraft(
   { mode, parentId }: DraftTarget,
 ): Promise<CaptureDraft> {
   return runInFileScope(services, async (scope) => {
-    await assertPhotoExists(services.fileStore, temporaryPath);
+    await assertPhotoExists(services.fileStore, scope.addTemporaryFile(temporaryPath));
     const draft: CaptureDraft = {
       id: services.idGenerator.generateId(),
       mode,

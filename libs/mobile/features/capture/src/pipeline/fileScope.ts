@@ -16,13 +16,13 @@ export async function runInFileScope<Result>(
   services: Services,
   body: (scope: FileScope) => Promise<Result>,
 ): Promise<Result> {
-  const temporaryPaths: string[] = [];
+  const temporaryPaths = new Set<string>();
   const allocatedPaths: string[] = [];
   try {
     return await body({
       services,
       addTemporaryFile: (path) => {
-        temporaryPaths.push(path);
+        temporaryPaths.add(path);
         return path;
       },
       allocateImagePath: (extension) => {
@@ -35,7 +35,7 @@ export async function runInFileScope<Result>(
     await deletePaths(services, allocatedPaths);
     throw error;
   } finally {
-    await deletePaths(services, temporaryPaths);
+    await deletePaths(services, [...temporaryPaths]);
   }
 }
 

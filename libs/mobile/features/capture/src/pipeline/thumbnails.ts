@@ -13,8 +13,14 @@ async function storeThumbnail(
 ): Promise<string> {
   const { fileStore, thumbnailRenderer } = scope.services;
   const thumbPath = scope.allocateImagePath('png');
-  await thumbnailRenderer.renderToFile(sourcePath, style, resolveImagePath(fileStore, thumbPath));
-  return thumbPath;
+  try {
+    await thumbnailRenderer.renderToFile(sourcePath, style, resolveImagePath(fileStore, thumbPath));
+    return thumbPath;
+  } catch (error) {
+    // After a fallback the scope succeeds, so it would keep the partial file.
+    await deleteImageFiles(scope.services, [thumbPath]);
+    throw error;
+  }
 }
 
 export function createCropThumbnail(scope: FileScope, photo: WorkingCopy): Promise<string> {
