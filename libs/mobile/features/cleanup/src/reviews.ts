@@ -1,4 +1,5 @@
-import { findItem } from '@snipstow/database';
+import type { SqlExecutor } from '@snipstow/core';
+import { findItem, updateLastSeenAt } from '@snipstow/database';
 import {
   CodedError,
   isActiveItem,
@@ -9,9 +10,7 @@ import {
 import {
   discardItem,
   getActiveItem,
-  markItemSeen,
   moveItems,
-  restoreLastSeenAt,
   runItemTransaction,
   saveItemEdits,
   undoDiscard,
@@ -44,15 +43,26 @@ export type Review = { item: Item } & (
  */
 async function setRepairedParent(
   services: ItemServices,
+  transaction: SqlExecutor,
   { id, repairReason }: Item,
   parentId: string | null,
 ): Promise<void> {
   if (repairReason === null) return;
-  await runItemTransaction(services, async (transaction) => {
-    const item = await findItem(transaction, id);
-    if (item === undefined || !isActiveItem(item) || item.effectiveParentId !== null) return;
-    await saveItemEdits(services, transaction, [{ item, changes: { parentId } }]);
-  });
+  const item = await findItem(transaction, id);
+  if (item === undefined || !isActiveItem(item) || item.effectiveParentId !== null) return;
+  await saveItemEdits(services, transaction, [{ item, changes: { parentId } }]);
+}
+
+function keepItem(services: ItemServices, item: Item, seenAt: Timestamp): Promise<void> {
+  return runItemTransaction(
+    services,
+    async (transaction) => {
+      const { lastSeenAt } = await getActiveItem(transaction, item.id);
+      if (seenAt > lastSeenAt) await updateLastSeenAt(transaction, item.id, seenAt);
+      await setRepairedParent(services, transaction, item, null);
+    },
+    { isLastSeenOnly: item.repairReason === null },
+  );
 }
 
 export async function reviewItem(
@@ -65,10 +75,11 @@ export async function reviewItem(
   switch (decision.action) {
     case 'skip':
       return { item, action: 'skip' };
-    case 'keep':
-      await setRepairedParent(services, item, null);
-      await markItemSeen(services, itemId);
-      return { item, action: 'keep', seenAt: services.clock.getTime() };
+    case 'keep': {
+      const seenAt = services.clock.getTime();
+      await keepItem(services, item, seenAt);
+      return { item, action: 'keep', seenAt };
+    }
     case 'move': {
       const batch = await moveItems(services, [itemId], decision.destinationId);
       return { item, action: 'move', batch };
@@ -80,10 +91,18 @@ export async function reviewItem(
   }
 }
 
-async function undoKeep(services: ItemServices, item: Item, seenAt: Timestamp): Promise<void> {
-  const currentItem = await findItem(services.database, item.id);
-  const isSeenAgain = currentItem !== undefined && currentItem.lastSeenAt > seenAt;
-  if (!isSeenAgain) await restoreLastSeenAt(services, item.id, item.lastSeenAt);
+/** If `seenAt` was already pushed, other devices keep it. */
+function undoKeep(services: ItemServices, item: Item, seenAt: Timestamp): Promise<void> {
+  return runItemTransaction(
+    services,
+    async (transaction) => {
+      const currentItem = await findItem(transaction, item.id);
+      const isSeenAgain = currentItem !== undefined && currentItem.lastSeenAt > seenAt;
+      if (!isSeenAgain) await updateLastSeenAt(transaction, item.id, item.lastSeenAt);
+      await setRepairedParent(services, transaction, item, item.parentId);
+    },
+    { isLastSeenOnly: item.repairReason === null },
+  );
 }
 
 async function undoMove(services: ItemServices, batch: MoveBatch): Promise<void> {
@@ -100,8 +119,11 @@ export async function undoReview(
   review: Review,
 ): Promise<void> {
   if (review.action === 'skip') return;
-  if (review.action === 'keep') await undoKeep(services, review.item, review.seenAt);
+  if (review.action === 'keep') return undoKeep(services, review.item, review.seenAt);
   if (review.action === 'move') await undoMove(services, review.batch);
   if (review.action === 'discard') await undoDiscard(services, review.removal);
-  await setRepairedParent(services, review.item, review.item.parentId);
+  if (review.item.repairReason === null) return;
+  await runItemTransaction(services, (transaction) =>
+    setRepairedParent(services, transaction, review.item, review.item.parentId),
+  );
 }
