@@ -82,17 +82,23 @@ export function createSyncEngine(services: EngineServices): SyncEngine {
     },
 
     async approveUpload() {
+      const wasSyncEnabled = settingsStore.getState().isSyncEnabled;
       // No run may overlap the reset, or it would commit its old cursor afterward.
       settingsStore.setState({ isSyncEnabled: false });
       await scheduler.cancelRuns();
-      await database.runTransaction(resetSyncState);
+      try {
+        await database.runTransaction(resetSyncState);
+      } catch (error) {
+        settingsStore.setState({ isSyncEnabled: wasSyncEnabled });
+        throw error;
+      }
       await publishSummary(services, stateStore);
       settingsStore.setState({ isSyncEnabled: true });
     },
 
     async declineUpload() {
-      settingsStore.setState({ isSyncEnabled: false });
       await setCloudErased(database, false);
+      settingsStore.setState({ isSyncEnabled: false });
       await publishSummary(services, stateStore);
     },
 
