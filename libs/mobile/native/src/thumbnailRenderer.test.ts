@@ -3,6 +3,7 @@ import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import { createTestPhoto } from '@snipstow/dev/testing';
 import { loadCanvasKit } from '@snipstow/dev/wasm/loadCanvasKit';
 import { File } from 'expo-file-system';
+import { AppState } from 'react-native';
 import { createThumbnailRenderer } from './thumbnailRenderer';
 
 jest.mock('@shopify/react-native-skia', () => ({ Skia: {} }));
@@ -39,4 +40,31 @@ it('rejects with storageFull on a full disk', async () => {
   const result = createThumbnailRenderer().renderToFile('/photo.jpg', 'crop', '/a.png');
 
   await expect(result).rejects.toMatchObject({ code: 'storageFull' });
+});
+
+describe('scheduling', () => {
+  beforeEach(() => {
+    writeFile.mockClear();
+    globalThis.requestIdleCallback = jest.fn((callback) => setImmediate(callback));
+  });
+
+  it('lets a pending task run before the thumbnail is complete', async () => {
+    AppState.currentState = 'active';
+
+    const result = createThumbnailRenderer().renderToFile('/photo.jpg', 'crop', '/a.png');
+    await new Promise(setImmediate);
+    const writeCountDuringTask = writeFile.mock.calls.length;
+    await result;
+
+    expect(writeCountDuringTask).toBe(0);
+    expect(writeFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('requests no idle callback in the background', async () => {
+    AppState.currentState = 'background';
+
+    await createThumbnailRenderer().renderToFile('/photo.jpg', 'crop', '/a.png');
+
+    expect(globalThis.requestIdleCallback).not.toHaveBeenCalled();
+  });
 });

@@ -5,6 +5,7 @@ import type {
   Skia,
   SkImage,
   SkPaint,
+  SkSurface,
   TileMode,
 } from '@shopify/react-native-skia';
 import type { ImageSize } from '@snipstow/core';
@@ -26,39 +27,44 @@ interface SkiaObject {
 
 export interface DrawingContext {
   skia: SkiaApi;
-  /** Returns `object`, and disposes it when the context ends. */
+  /** Returns `object`, and disposes it with the context. */
   addDisposable: <Value extends SkiaObject>(object: Value) => Value;
+  dispose: () => void;
 }
 
 /** Skia objects hold native memory that the garbage collector frees late or never. */
-export function runInDrawingContext<Result>(
-  skia: SkiaApi,
-  body: (context: DrawingContext) => Result,
-): Result {
+export function createDrawingContext(skia: SkiaApi): DrawingContext {
   const disposables: SkiaObject[] = [];
-  try {
-    return body({
-      skia,
-      addDisposable: (object) => {
-        disposables.unshift(object);
-        return object;
-      },
-    });
-  } finally {
-    for (const disposable of disposables) disposable.dispose();
-  }
+  return {
+    skia,
+    addDisposable: (object) => {
+      disposables.unshift(object);
+      return object;
+    },
+    dispose: () => {
+      for (const disposable of disposables) disposable.dispose();
+    },
+  };
 }
 
-/** Draws on a transparent CPU surface, which also works while the app is in the background. */
-export function drawToImage(
+/** Creates a transparent CPU surface, which also works while the app is in the background. */
+export function createSurface(
   { skia, addDisposable }: DrawingContext,
   { width, height }: ImageSize,
-  drawContent: (canvas: SkCanvas) => void,
-): SkImage {
+): SkSurface {
   const surface = skia.Surface.Make(width, height);
   if (surface === null) throw new Error(`Surface.Make failed for ${width} x ${height}`);
-  drawContent(addDisposable(surface).getCanvas());
-  return addDisposable(surface.makeImageSnapshot());
+  return addDisposable(surface);
+}
+
+export function drawToImage(
+  context: DrawingContext,
+  size: ImageSize,
+  drawContent: (canvas: SkCanvas) => void,
+): SkImage {
+  const surface = createSurface(context, size);
+  drawContent(surface.getCanvas());
+  return context.addDisposable(surface.makeImageSnapshot());
 }
 
 /**

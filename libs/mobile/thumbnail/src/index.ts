@@ -1,1 +1,1 @@
-export { renderThumbnail } from './renderThumbnail';
+export { renderThumbnail, renderThumbnailInStages } from './renderThumbnail';

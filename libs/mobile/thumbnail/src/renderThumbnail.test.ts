@@ -115,6 +115,12 @@ describe('a crop', () => {
   });
 });
 
+it('outlines a subject that is 1 px wide', () => {
+  const { centerRow } = renderPixels(drawPng(1, 432, [['#FF0000', 0, 0, 1, 432]]), 'cutout');
+
+  expect(centerRow[CENTER - 3]).toEqual([255, 255, 255, 255]);
+});
+
 it('rejects a cutout without a visible pixel', () => {
   expect(() => renderThumbnail(skia, drawPng(64, 64, []), 'cutout')).toThrow(
     expect.objectContaining({ code: 'cutoutFailed' }),

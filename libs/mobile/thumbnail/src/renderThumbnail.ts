@@ -1,9 +1,10 @@
 import type { SkCanvas, SkImage, SkImageFilter, SkPaint, SkRect } from '@shopify/react-native-skia';
-import type { ImageSize, ThumbnailStyle } from '@snipstow/core';
+import type { ThumbnailStyle } from '@snipstow/core';
 import {
+  createDrawingContext,
   createImagePaint,
+  createSurface,
   drawToImage,
-  runInDrawingContext,
   TILE_MODE_DECAL,
   type DrawingContext,
   type SkiaApi,
@@ -23,6 +24,8 @@ const CONTENT_LAYOUTS = {
 // around that value gives a round, antialiased 6 px outline.
 const OUTLINE_BLUR_SIGMA = 4;
 const OUTLINE_ALPHA_RAMP = { start: 0.047, end: 0.087 };
+
+// The outline's width, plus its antialiased edge.
 const OUTLINE_MARGIN = 8;
 
 // Faint mask noise gets no outline, and translucent parts get a full one.
@@ -114,33 +117,66 @@ function drawOutline(context: DrawingContext, content: SkImage): SkImage {
   });
 }
 
-function drawLayers(context: DrawingContext, content: SkImage, outline: SkImage): SkImage {
+function* drawLayers(
+  context: DrawingContext,
+  content: SkImage,
+  outline: SkImage,
+): Generator<void, SkImage> {
   const { skia, addDisposable } = context;
-  return drawToImage(context, THUMBNAIL_SIZE, (canvas) => {
-    canvas.translate(THUMBNAIL_SIZE.width / 2, THUMBNAIL_SIZE.height / 2);
-    for (const { offsetY, sigma, color } of SHADOWS) {
-      const shadow = addDisposable(
-        skia.ImageFilter.MakeDropShadowOnly(0, offsetY, sigma, sigma, skia.Color(color)),
-      );
-      drawCenteredImage(canvas, outline, createFilterPaint(context, shadow));
-    }
-    const defaultPaint = addDisposable(skia.Paint());
-    drawCenteredImage(canvas, outline, defaultPaint);
-    drawCenteredImage(canvas, content, defaultPaint);
-  });
+  const surface = createSurface(context, THUMBNAIL_SIZE);
+  const canvas = surface.getCanvas();
+  canvas.translate(THUMBNAIL_SIZE.width / 2, THUMBNAIL_SIZE.height / 2);
+
+  for (const { offsetY, sigma, color } of SHADOWS) {
+    const shadow = addDisposable(
+      skia.ImageFilter.MakeDropShadowOnly(0, offsetY, sigma, sigma, skia.Color(color)),
+    );
+    drawCenteredImage(canvas, outline, createFilterPaint(context, shadow));
+    yield;
+  }
+  const defaultPaint = addDisposable(skia.Paint());
+  drawCenteredImage(canvas, outline, defaultPaint);
+  drawCenteredImage(canvas, content, defaultPaint);
+  return addDisposable(surface.makeImageSnapshot());
 }
 
-/** Converts an encoded image to a 512 px transparent PNG with a white outline and a shadow. */
+/**
+ * Converts an encoded image to a 512 px transparent PNG with a white outline and a shadow.
+ * Skia's calls are synchronous, so it yields after each stage to let the caller release the thread.
+ * The caller must run it to completion, which frees its native memory.
+ */
+export function* renderThumbnailInStages(
+  skia: SkiaApi,
+  sourceBytes: Uint8Array,
+  style: ThumbnailStyle,
+): Generator<void, Uint8Array> {
+  const context = createDrawingContext(skia);
+  try {
+    const source = decodeImage(context, sourceBytes);
+    yield;
+    const bounds =
+      style === 'cutout' ? findSubjectBounds(context, source) : getCenterSquare(source);
+    yield;
+    const content = drawContent(context, source, bounds, style);
+    yield;
+    const outline = drawOutline(context, content);
+    yield;
+    const thumbnail = yield* drawLayers(context, content, outline);
+    yield;
+    return thumbnail.encodeToBytes();
+  } finally {
+    context.dispose();
+  }
+}
+
+/** Runs every stage of `renderThumbnailInStages` in one synchronous call. */
 export function renderThumbnail(
   skia: SkiaApi,
   sourceBytes: Uint8Array,
   style: ThumbnailStyle,
 ): Uint8Array {
-  return runInDrawingContext(skia, (context) => {
-    const source = decodeImage(context, sourceBytes);
-    const bounds =
-      style === 'cutout' ? findSubjectBounds(context, source) : getCenterSquare(source);
-    const content = drawContent(context, source, bounds, style);
-    return drawLayers(context, content, drawOutline(context, content)).encodeToBytes();
-  });
+  const stages = renderThumbnailInStages(skia, sourceBytes, style);
+  let result = stages.next();
+  while (!result.done) result = stages.next();
+  return result.value;
 }
