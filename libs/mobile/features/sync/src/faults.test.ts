@@ -1,5 +1,5 @@
 import { resolveImagePath } from '@snipstow/core';
-import { getSyncCursor } from '@snipstow/database';
+import { getSyncCursor, listDeferredItemIds } from '@snipstow/database';
 import { eraseFakeAccount, getFakeAccount, putFakeRecord } from '@snipstow/dev/fakeSyncStore';
 import { readArchiveState } from '@snipstow/dev/faults/archiveState';
 import { failEachStep, failEachStepAndRetry } from '@snipstow/dev/faults/failEachStep';
@@ -72,15 +72,20 @@ describe('a run that pulls', () => {
     'a malformed record': (services, item) => putCloudRecord(services, item, { status: 'invalid' }),
   };
 
-  /** Pairs each item with the cursor's position, so neither may change without the other. */
+  /** An item, its deferred record and the cursor's position must change together. */
   async function readItemsWithCursor(services) {
     const items = await listAllItems(services);
+    const deferredIds = await listDeferredItemIds(services.database);
     const cursorSequence = Number((await getSyncCursor(services.database)).split(':').at(-1));
     const entries = Object.entries(getFakeAccount(services.cloud).entriesById);
     return Object.fromEntries(
       entries.map(([id, { sequence }]) => [
         `item ${id}`,
-        { item: items.find((item) => item.id === id), isPulled: sequence <= cursorSequence },
+        {
+          item: items.find((item) => item.id === id),
+          isDeferred: deferredIds.includes(id),
+          isPulled: sequence <= cursorSequence,
+        },
       ]),
     );
   }
