@@ -29,26 +29,25 @@ const REVIEWS = {
     reviewItem(services, repairedItem.id, DISCARD),
 };
 
-it.each(Object.keys(REVIEWS))('%s is atomic when any one step fails', async (name) => {
-  const violations = await failEachStep(async (services) => {
-    const archive = await insertArchive(services);
-    return () => REVIEWS[name](services, archive);
+describe.each(Object.entries(REVIEWS))('%s', (_name, applyReview) => {
+  it('is atomic when any one step fails', async () => {
+    const violations = await failEachStep(async (services) => {
+      const archive = await insertArchive(services);
+      return () => applyReview(services, archive);
+    });
+
+    expect(violations).toEqual([]);
   });
 
-  expect(violations).toEqual([]);
-});
-
-it.each(['keep', 'move', 'discard', 'keep of a repaired item'])(
-  '%s is undone atomically when any one step fails',
-  async (name) => {
+  it('is undone atomically when any one step fails', async () => {
     const violations = await failEachStep(async (services) => {
-      const review = await REVIEWS[name](services, await insertArchive(services));
+      const review = await applyReview(services, await insertArchive(services));
       return () => undoReview(services, review);
     });
 
     expect(violations).toEqual([]);
-  },
-);
+  });
+});
 
 it('deleteRoundDiscards is atomic when any one step fails', async () => {
   const violations = await failEachStep(async (services) => {

@@ -14,8 +14,7 @@ import {
   runItemTransaction,
   saveItemEdits,
   undoDiscard,
-  undoMoveBatch,
-  type CapacityServices,
+  undoMoveBatchInTransaction,
   type ChildPolicy,
   type ItemServices,
   type Removal,
@@ -92,38 +91,36 @@ export async function reviewItem(
 }
 
 /** If `seenAt` was already pushed, other devices keep it. */
-function undoKeep(services: ItemServices, item: Item, seenAt: Timestamp): Promise<void> {
-  return runItemTransaction(
-    services,
-    async (transaction) => {
-      const currentItem = await findItem(transaction, item.id);
-      const isSeenAgain = currentItem !== undefined && currentItem.lastSeenAt > seenAt;
-      if (!isSeenAgain) await updateLastSeenAt(transaction, item.id, item.lastSeenAt);
-      await setRepairedParent(services, transaction, item, item.parentId);
-    },
-    { isLastSeenOnly: item.repairReason === null },
-  );
+async function undoKeep(transaction: SqlExecutor, item: Item, seenAt: Timestamp): Promise<void> {
+  const currentItem = await findItem(transaction, item.id);
+  const isSeenAgain = currentItem !== undefined && currentItem.lastSeenAt > seenAt;
+  if (!isSeenAgain) await updateLastSeenAt(transaction, item.id, item.lastSeenAt);
 }
 
-async function undoMove(services: ItemServices, batch: MoveBatch): Promise<void> {
+async function undoMove(
+  services: ItemServices,
+  transaction: SqlExecutor,
+  batch: MoveBatch,
+): Promise<void> {
   if (batch.itemCount === 0) return;
-  const { restoredCount } = await undoMoveBatch(services, batch.id);
+  const { restoredCount } = await undoMoveBatchInTransaction(services, transaction, batch.id);
   if (restoredCount === 0) {
     throw new CodedError('batchUnavailable', `move batch ${batch.id} has no restorable entry`);
   }
 }
 
 /** Throws `batchUnavailable` for a move that can no longer be undone. */
-export async function undoReview(
-  services: ItemServices & CapacityServices,
-  review: Review,
-): Promise<void> {
+export async function undoReview(services: ItemServices, review: Review): Promise<void> {
   if (review.action === 'skip') return;
-  if (review.action === 'keep') return undoKeep(services, review.item, review.seenAt);
-  if (review.action === 'move') await undoMove(services, review.batch);
-  if (review.action === 'discard') await undoDiscard(services, review.removal);
-  if (review.item.repairReason === null) return;
-  await runItemTransaction(services, (transaction) =>
-    setRepairedParent(services, transaction, review.item, review.item.parentId),
+  const { item } = review;
+  await runItemTransaction(
+    services,
+    async (transaction) => {
+      if (review.action === 'keep') await undoKeep(transaction, item, review.seenAt);
+      if (review.action === 'move') await undoMove(services, transaction, review.batch);
+      if (review.action === 'discard') await undoDiscard(services, transaction, review.removal);
+      await setRepairedParent(services, transaction, item, item.parentId);
+    },
+    { isLastSeenOnly: review.action === 'keep' && item.repairReason === null },
   );
 }

@@ -44,15 +44,23 @@ export async function listMoveHistory(executor: SqlExecutor): Promise<HistoryBat
 }
 
 /** A batch counts as undone once it restored an item. Until then, the user can try again. */
+export async function undoMoveBatchInTransaction(
+  services: ItemServices,
+  transaction: SqlExecutor,
+  batchId: string,
+): Promise<UndoResult> {
+  const batch = (await listMoveBatches(transaction)).find(({ id }) => id === batchId);
+  if (batch === undefined || batch.isUndone) {
+    throw new CodedError('batchUnavailable', `move batch ${batchId} is missing or undone`);
+  }
+  const entries = await listEntriesAtDestination(transaction, batchId, ALL_ROWS);
+  const restoredCount = await revertMoveEntries(services, transaction, entries);
+  if (restoredCount > 0) await markBatchUndone(transaction, batchId);
+  return { restoredCount, totalCount: batch.itemCount };
+}
+
 export function undoMoveBatch(services: ItemServices, batchId: string): Promise<UndoResult> {
-  return runItemTransaction(services, async (transaction) => {
-    const batch = (await listMoveBatches(transaction)).find(({ id }) => id === batchId);
-    if (batch === undefined || batch.isUndone) {
-      throw new CodedError('batchUnavailable', `move batch ${batchId} is missing or undone`);
-    }
-    const entries = await listEntriesAtDestination(transaction, batchId, ALL_ROWS);
-    const restoredCount = await revertMoveEntries(services, transaction, entries);
-    if (restoredCount > 0) await markBatchUndone(transaction, batchId);
-    return { restoredCount, totalCount: batch.itemCount };
-  });
+  return runItemTransaction(services, (transaction) =>
+    undoMoveBatchInTransaction(services, transaction, batchId),
+  );
 }

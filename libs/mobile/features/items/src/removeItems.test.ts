@@ -86,7 +86,9 @@ describe('undoDiscard', () => {
     await insertManyItems(services, closet, 200);
     const removal = await discardItem(services, box.id, 'includeChildren');
 
-    await undoDiscard(services, removal);
+    await services.database.runTransaction((transaction) =>
+      undoDiscard(services, transaction, removal),
+    );
 
     expect(await listChildNames(services, drawer.id)).toEqual(['Box']);
   });
@@ -96,7 +98,9 @@ describe('undoDiscard', () => {
     async (childPolicy) => {
       const removal = await discardItem(services, drawer.id, childPolicy);
 
-      await undoDiscard(services, removal);
+      await services.database.runTransaction((transaction) =>
+        undoDiscard(services, transaction, removal),
+      );
 
       expect(await listChildNames(services, closet.id)).toEqual(['Drawer']);
       expect(await listChildNames(services, drawer.id)).toEqual(['Box']);

@@ -48,11 +48,13 @@ export function restoreDiscardedItems(
 }
 
 /** Reverts `discardItem`, including the moves of its children. The item limit does not apply. */
-export function undoDiscard(services: ItemServices, removal: Removal): Promise<void> {
-  return runItemTransaction(services, async (transaction) => {
-    const itemIds = removal.items.map((item) => item.id);
-    const items = (await listItemsByIds(transaction, itemIds)).filter(isDiscardedItem);
-    await reactivateItems(services, transaction, items);
-    await revertMoveEntries(services, transaction, removal.childMoves);
-  });
+export async function undoDiscard(
+  services: ItemServices,
+  transaction: SqlExecutor,
+  removal: Removal,
+): Promise<void> {
+  const itemIds = removal.items.map((item) => item.id);
+  const items = (await listItemsByIds(transaction, itemIds)).filter(isDiscardedItem);
+  await reactivateItems(services, transaction, items);
+  await revertMoveEntries(services, transaction, removal.childMoves);
 }

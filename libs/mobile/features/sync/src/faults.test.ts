@@ -37,6 +37,14 @@ function createImagePaths({ idGenerator }) {
   };
 }
 
+function putCloudImages(services) {
+  const images = createImagePaths(services);
+  for (const imagePath of listImagePaths(images)) {
+    getFakeAccount(services.cloud).files[imagePath] = new TextEncoder().encode(imagePath);
+  }
+  return images;
+}
+
 /** Stores another device's edit of `item`. An `id` in `changes` makes it a new item. */
 function putCloudRecord({ clock, cloud }, item, changes) {
   const version = { updatedAt: clock.getTime(), formatVersion: SYNC_FORMAT_VERSION };
@@ -64,6 +72,18 @@ describe('a run that pulls', () => {
         const id = services.idGenerator.generateId();
         putCloudRecord(services, item, { id, name, photoPath: null, thumbPath: null });
       }
+    },
+    'a new item with images': (services, item) => {
+      const id = services.idGenerator.generateId();
+      putCloudRecord(services, item, { id, ...putCloudImages(services) });
+    },
+    'a replaced photo': (services, item) =>
+      putCloudRecord(services, item, putCloudImages(services)),
+    'the images of a deferred record': async (services, item) => {
+      const { photoPath } = createImagePaths(services);
+      putCloudRecord(services, item, { photoPath });
+      await syncDevices(services);
+      getFakeAccount(services.cloud).files[photoPath] = Uint8Array.of(1);
     },
     'a deletion': (services, item) =>
       putCloudRecord(services, item, { deletedAt: services.clock.getTime() }),
