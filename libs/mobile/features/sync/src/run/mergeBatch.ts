@@ -1,5 +1,10 @@
 import type { SqlExecutor } from '@snipstow/core';
-import { listDeferredRecords, replaceDeferredRecords, setSyncCursor } from '@snipstow/database';
+import {
+  findUploadedPaths,
+  listDeferredRecords,
+  replaceDeferredRecords,
+  setSyncCursor,
+} from '@snipstow/database';
 import { listImagePaths, type ItemRecord } from '@snipstow/domain';
 import {
   deleteImageFiles,
@@ -29,11 +34,18 @@ interface Candidate {
 
 type MergeAttempt = { changes: VersionChange[] } | { downloads: Candidate[] };
 
-async function createCandidate(run: SyncRun, change: VersionChange): Promise<Candidate> {
+/** A local file outside `knownPaths` is requested again, so that `cloud_files` records it. */
+async function createCandidate(
+  run: SyncRun,
+  change: VersionChange,
+  knownPaths: ReadonlySet<string>,
+): Promise<Candidate> {
   const previousPaths = listLiveImagePaths(change.previous);
   const missingPaths: string[] = [];
   for (const imagePath of listLiveImagePaths(change.next)) {
-    const isPresent = previousPaths.includes(imagePath) || (await hasLocalImage(run, imagePath));
+    const isPresent =
+      previousPaths.includes(imagePath) ||
+      (knownPaths.has(imagePath) && (await hasLocalImage(run, imagePath)));
     if (!isPresent) missingPaths.push(imagePath);
   }
   return { record: change.next, missingPaths };
@@ -51,8 +63,12 @@ async function attemptMerge(
 ): Promise<MergeAttempt> {
   const itemIds = records.map((record) => record.id);
   const versions = [...records, ...(await listDeferredRecords(transaction, itemIds))];
+  const plannedChanges = await listMergeChanges(transaction, versions);
+  const imagePaths = plannedChanges.flatMap(({ next }) => listLiveImagePaths(next));
+  const recordedPaths = await findUploadedPaths(transaction, imagePaths);
+  const knownPaths = new Set([...recordedPaths, ...unavailablePaths]);
   const candidates = await Promise.all(
-    (await listMergeChanges(transaction, versions)).map((change) => createCandidate(run, change)),
+    plannedChanges.map((change) => createCandidate(run, change, knownPaths)),
   );
   const incompleteCandidates = candidates.filter(({ missingPaths }) => missingPaths.length > 0);
   const downloads = incompleteCandidates.filter(
