@@ -67,7 +67,7 @@ async function undoMove({ storage }: ActionContext): Promise<void> {
 
 function addTag(context: ActionContext): Promise<void> {
   const tagName = context.random.pickValue(TAG_NAMES);
-  return itemUseCases.addTagToItems(context.storage, [pickItemId(context)], tagName);
+  return itemUseCases.addTagsToItems(context.storage, [pickItemId(context)], [tagName]);
 }
 
 function renameTag({ storage, random }: ActionContext): Promise<void> {

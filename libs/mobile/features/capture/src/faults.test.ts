@@ -201,11 +201,11 @@ describe('an image edit and its save', () => {
   );
 });
 
-it('saveBatchDetails stores each name and tag atomically when any one step fails', async () => {
+it('saveBatchDetails stores each name and the tags atomically when any one step fails', async () => {
   async function arrangeDetails(services) {
     const [first, second] = await saveBatch(services, [FIRST_PHOTO, SECOND_PHOTO]);
     const namesByEntryId = { [first.id]: 'Hat', [second.id]: 'Scarf' };
-    return () => saveBatchDetails(services, { namesByEntryId, tagNames: ['winter'] });
+    return () => saveBatchDetails(services, { namesByEntryId, tagNames: ['winter', 'wool'] });
   }
   async function readDetails(services) {
     const [firstItem, secondItem] = await listCapturedItems(services);

@@ -7,7 +7,7 @@ import { undoMoveBatch } from './moveHistory';
 import { moveItems } from './moveItems';
 import { deleteItems, discardItem } from './removeItems';
 import { restoreDiscardedItems } from './restoreItems';
-import { addTagToItems, deleteTag, removeTagFromItems, renameTag } from './tags';
+import { addTagsToItems, deleteTag, removeTagFromItems, renameTag } from './tags';
 import { updateItem } from './updateItem';
 
 const NO_IMAGES = { photoPath: null, thumbPath: null, cutoutUsed: false };
@@ -37,7 +37,8 @@ const WRITES = {
     deleteItems(services, [box.id], 'moveChildrenToParent'),
   discardItem: (services, { box }) => discardItem(services, box.id, 'moveChildrenToParent'),
   restoreDiscardedItems: (services, { hat }) => restoreDiscardedItems(services, [hat.id]),
-  addTagToItems: (services, { box, shelf }) => addTagToItems(services, [box.id, shelf.id], 'new'),
+  addTagsToItems: (services, { box, shelf }) =>
+    addTagsToItems(services, [box.id, shelf.id], ['new', 'wool']),
   removeTagFromItems: (services, { box }) => removeTagFromItems(services, [box.id], 'winter'),
   renameTag: (services) => renameTag(services, 'winter', 'cold'),
   deleteTag: (services) => deleteTag(services, 'winter'),

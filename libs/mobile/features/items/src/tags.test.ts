@@ -2,7 +2,7 @@ import { findItem, listTags } from '@snipstow/database';
 import { searchNames } from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { discardItem } from './removeItems';
-import { addTagToItems, deleteTag, removeTagFromItems, renameTag } from './tags';
+import { addTagsToItems, deleteTag, removeTagFromItems, renameTag } from './tags';
 
 let services, charger, cable;
 
@@ -20,7 +20,7 @@ async function countItemsByTagName() {
 it.each([
   [
     'adds a tag',
-    () => addTagToItems(services, [charger.id, cable.id], 'tech'),
+    () => addTagsToItems(services, [charger.id, cable.id], ['tech']),
     { cords: 2, Tech: 2 },
   ],
   ['removes a tag', () => removeTagFromItems(services, [cable.id], 'cords'), { cords: 1, Tech: 1 }],
@@ -35,7 +35,7 @@ it.each([
 });
 
 it('does not edit an item that already has the added tag', async () => {
-  await addTagToItems(services, [charger.id], 'TECH');
+  await addTagsToItems(services, [charger.id], ['TECH']);
 
   expect(await findItem(services.database, charger.id)).toEqual(charger);
 });

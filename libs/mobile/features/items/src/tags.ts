@@ -49,16 +49,20 @@ function replaceTag(
   return saveItemEdits(services, transaction, edits);
 }
 
-export function addTagToItems(
+export function addTagsToItems(
   services: ItemServices,
   itemIds: readonly string[],
-  tagName: string,
+  tagNames: readonly string[],
 ): Promise<void> {
   return runItemTransaction(services, async (transaction) => {
-    const addedNames = await resolveTagNames(transaction, [tagNameSchema.parse(tagName)]);
-    const edits = (await listItemsByIds(transaction, itemIds))
-      .filter((item) => isActiveItem(item) && !hasTag(item.tagNames, getTagId(tagName)))
-      .map((item) => ({ item, changes: { tagNames: [...item.tagNames, ...addedNames] } }));
+    const parsedNames = tagNames.map((tagName) => tagNameSchema.parse(tagName));
+    const resolvedNames = await resolveTagNames(transaction, parsedNames);
+    const items = (await listItemsByIds(transaction, itemIds)).filter(isActiveItem);
+    const edits = items.flatMap((item) => {
+      const addedNames = resolvedNames.filter((name) => !hasTag(item.tagNames, getTagId(name)));
+      if (addedNames.length === 0) return [];
+      return { item, changes: { tagNames: [...item.tagNames, ...addedNames] } };
+    });
     await saveItemEdits(services, transaction, edits);
   });
 }

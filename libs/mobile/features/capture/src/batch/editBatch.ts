@@ -1,7 +1,7 @@
 import type { ThumbnailStyle } from '@snipstow/core';
 import type { CutoutFallbackReason } from '@snipstow/database';
 import type { Item } from '@snipstow/domain';
-import { addTagToItems, deleteItems, updateItem } from '@snipstow/feature-items';
+import { addTagsToItems, deleteItems, updateItem } from '@snipstow/feature-items';
 import type { CaptureServices } from '../captureServices';
 import { discardDraft } from '../drafts/reviewDraft';
 import { createItemImages } from '../editImages';
@@ -75,7 +75,7 @@ export async function saveBatchDetails(
   await waitForQueue(services);
   const { entries } = services.batchStore.getState();
   const itemIds = entries.flatMap((entry) => (entry.status === 'saved' ? entry.item.id : []));
-  for (const tagName of tagNames) await addTagToItems(services, itemIds, tagName);
+  await addTagsToItems(services, itemIds, tagNames);
   for (const entry of entries) {
     if (entry.status === 'failed') throw entry.error;
   }

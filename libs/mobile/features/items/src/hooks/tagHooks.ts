@@ -2,7 +2,7 @@ import { useServices } from '@snipstow/core';
 import { listTags, listTagsOfItems } from '@snipstow/database';
 import type { Tag } from '@snipstow/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { addTagToItems, deleteTag, removeTagFromItems, renameTag } from '../tags';
+import { addTagsToItems, deleteTag, removeTagFromItems, renameTag } from '../tags';
 import { useArchiveQuery } from './useArchiveQuery';
 
 type TagMutation<Variables> = UseMutationResult<void, Error, Variables>;
@@ -23,9 +23,7 @@ export function useAddTagsMutation(): TagMutation<{
 }> {
   const services = useServices();
   return useMutation({
-    mutationFn: async ({ itemIds, tagNames }) => {
-      for (const tagName of tagNames) await addTagToItems(services, itemIds, tagName);
-    },
+    mutationFn: ({ itemIds, tagNames }) => addTagsToItems(services, itemIds, tagNames),
   });
 }
 

@@ -2,7 +2,7 @@ import { countDirtyItems, findItem, listTags } from '@snipstow/database';
 import { createDevicePair, runDuringNextCall, syncDevices } from '@snipstow/dev/sync/syncTesting';
 import { insertItem, type TestServices } from '@snipstow/dev/testing';
 import {
-  addTagToItems,
+  addTagsToItems,
   deleteItems,
   markItemSeen,
   mergeItemRecords,
@@ -87,7 +87,7 @@ describe('rule 3', () => {
 describe('rule 4', () => {
   it('creates a tag on the other device', async () => {
     const { first, second, item } = await createSharedItem();
-    await addTagToItems(first, [item.id], 'Été');
+    await addTagsToItems(first, [item.id], ['Été']);
 
     await syncDevices(first, second);
 
