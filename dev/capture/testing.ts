@@ -17,7 +17,7 @@ export type CaptureTestServices = TestServices & CaptureServices;
 
 /** Changes `services` and returns it. */
 export function addCaptureServices(services: TestServices): CaptureTestServices {
-  // A thumbnail is a copy of its source here, because CanvasKit takes 0.4 s to render one.
+  // A thumbnail is a copy of its source here, because rendering it would dominate a test's time.
   services.thumbnailRenderer.renderToFile = (sourcePath, _style, outputPath) =>
     services.fileStore.copyFile(sourcePath, outputPath);
   return Object.assign(services, createCaptureServices(services));

@@ -1,16 +1,19 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
 const GENERATOR_PATH = 'dev/samples/generateSampleImages.ts';
+const RENDERER_DIRECTORY = 'libs/mobile/thumbnail/src';
 const INPUT_PATHS = [
   GENERATOR_PATH,
   'dev/samples/sampleImages.ts',
-  'libs/mobile/thumbnail/src/renderThumbnail.ts',
+  ...readdirSync(join(ROOT_DIRECTORY, RENDERER_DIRECTORY)).map((name) =>
+    join(RENDERER_DIRECTORY, name),
+  ),
 ];
 const MAX_SHARD_COUNT = 8;
 
