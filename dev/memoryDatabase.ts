@@ -1,5 +1,9 @@
 import { createDatabase, type Database, type SqlValue } from '@snipstow/core';
-import type { Database as SqliteConnection, PreparedStatement } from '@sqlite.org/sqlite-wasm';
+import type {
+  Database as SqliteConnection,
+  PreparedStatement,
+  Sqlite3Static,
+} from '@sqlite.org/sqlite-wasm';
 import { loadSqlite } from './wasm/loadSqlite';
 
 /** Runs before a statement. It can record the statement, delay it, or throw to fail it. */
@@ -29,12 +33,28 @@ function readRows<Row>(statement: PreparedStatement, parameters: readonly SqlVal
   return rows;
 }
 
-/** Creates an empty, unmigrated SQLite database. */
-export async function createMemoryDatabase(): Promise<MemoryDatabase> {
+function loadFile(
+  { capi, wasm }: Sqlite3Static,
+  connection: SqliteConnection,
+  bytes: Uint8Array,
+): void {
+  const pointer = wasm.alloc(bytes.length);
+  wasm.heap8u().set(bytes, pointer);
+  const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+  connection.checkRc(
+    capi.sqlite3_deserialize(connection, 'main', pointer, bytes.length, bytes.length, flags),
+  );
+}
+
+/** Creates an unmigrated SQLite database: an empty one, or a copy of a database file. */
+export async function createMemoryDatabase(fileBytes?: Uint8Array): Promise<MemoryDatabase> {
   const sqlite = await loadSqlite();
   // sqlite-wasm logs each failed statement before it throws the same error.
   sqlite.config.warn = () => {};
   const connection = new sqlite.oo1.DB(':memory:');
+  // The default is 8192 in this build of SQLite, and 4096 on the phone.
+  connection.exec('PRAGMA page_size = 4096');
+  if (fileBytes !== undefined) loadFile(sqlite, connection, fileBytes);
   const statementsBySql = new Map<string, PreparedStatement>();
   let statementHook: StatementHook | null = null;
 

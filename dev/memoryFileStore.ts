@@ -63,23 +63,30 @@ export function createMemoryFileStore({
   onChange,
 }: MemoryFileStoreOptions = {}): MemoryFileStore {
   const nodes = new Map<string, FileNode>();
-  const childPathsByDirectory = new Map<string, Set<string>>();
+  const childrenByDirectory = new Map<string, Map<string, FileNode>>();
   let freeByteCount = DEFAULT_FREE_BYTE_COUNT;
 
-  function getChildPaths(directory: string): Set<string> {
-    const childPaths = childPathsByDirectory.get(directory) ?? new Set();
-    childPathsByDirectory.set(directory, childPaths);
-    return childPaths;
+  /** Returns the nodes in `directory` by name. */
+  function getChildren(directory: string): Map<string, FileNode> {
+    const children = childrenByDirectory.get(directory) ?? new Map<string, FileNode>();
+    childrenByDirectory.set(directory, children);
+    return children;
+  }
+
+  function listChildPaths(directory: string): string[] {
+    return [...getChildren(directory).keys()].map((name) => `${directory}/${name}`);
   }
 
   function setNode(path: string, node: FileNode | null): void {
+    const directory = getParentPath(path);
+    const name = path.slice(directory.length + 1);
     freeByteCount += countBytes(nodes.get(path)) - countBytes(node);
     if (node === null) {
       nodes.delete(path);
-      getChildPaths(getParentPath(path)).delete(path);
+      getChildren(directory).delete(name);
     } else {
       nodes.set(path, node);
-      getChildPaths(getParentPath(path)).add(path);
+      getChildren(directory).set(name, node);
     }
   }
 
@@ -100,6 +107,11 @@ export function createMemoryFileStore({
 
   function assertDirectory(path: string): void {
     if (!isDirectory(path)) throw new Error(`ENOENT: directory ${path} does not exist`);
+  }
+
+  function readDirectory(path: string): ReadonlyMap<string, FileNode> {
+    assertDirectory(path);
+    return getChildren(path);
   }
 
   function assertAbsent(path: string): void {
@@ -135,12 +147,12 @@ export function createMemoryFileStore({
   }
 
   async function deletePath(path: string): Promise<void> {
-    if (isDirectory(path)) await Promise.all([...getChildPaths(path)].map(deletePath));
+    if (isDirectory(path)) await Promise.all(listChildPaths(path).map(deletePath));
     if (nodes.has(path)) await commitNode(path, null);
   }
 
   function listFilePaths(directory: string): string[] {
-    return [...getChildPaths(directory)]
+    return listChildPaths(directory)
       .flatMap((path) => (isDirectory(path) ? listFilePaths(path) : path))
       .sort();
   }
@@ -158,6 +170,8 @@ export function createMemoryFileStore({
     listFilePaths,
     writeFileBytes,
     getUri: (path) => `file://${path}`,
+    findModifiedAt: async (path) => nodes.get(path)?.modifiedAt ?? null,
+    listNames: async (directory) => [...readDirectory(directory).keys()],
     hasPath: async (path) => nodes.has(path),
     getByteCount: async (path) => getFileBytes(path).length,
     getFreeByteCount: async () => freeByteCount,
@@ -171,15 +185,12 @@ export function createMemoryFileStore({
       freeByteCount = byteCount;
     },
 
-    async listDirectory(directory) {
-      assertDirectory(directory);
-      return [...getChildPaths(directory)].map((path) => ({
-        name: path.slice(directory.length + 1),
-        isDirectory: isDirectory(path),
-        byteCount: countBytes(getNode(path)),
-        modifiedAt: getNode(path).modifiedAt,
-      }));
-    },
+    listDirectory: async (directory) =>
+      [...readDirectory(directory)].map(([name, node]) => ({
+        name,
+        isDirectory: node.bytes === null,
+        byteCount: countBytes(node),
+      })),
 
     async appendText(path, text) {
       const existingBytes = nodes.has(path) ? getFileBytes(path) : new Uint8Array();

@@ -1,5 +1,5 @@
 import { resolveImagePath } from '@snipstow/core';
-import { listDraftImagePaths, listItemImagePaths } from '@snipstow/database';
+import { listDraftImagePaths, visitItemImagePaths } from '@snipstow/database';
 import type { TestServices } from '../testing';
 
 // This omits the search index, whose type is `virtual`, and its `shadow` tables.
@@ -19,9 +19,11 @@ export async function readTables({ database }: TestServices): Promise<Record<str
 
 /** Returns the absolute paths of the images that an item or a draft references. */
 async function listReferencedPaths({ database, fileStore }: TestServices): Promise<string[]> {
-  const itemPaths = await listItemImagePaths(database, { includesUnpushedTombstones: false });
-  const draftPaths = await listDraftImagePaths(database);
-  return [...itemPaths, ...draftPaths].map((imagePath) => resolveImagePath(fileStore, imagePath));
+  const imagePaths = await listDraftImagePaths(database);
+  await visitItemImagePaths(database, { includesUnpushedTombstones: false }, (imagePath) =>
+    imagePaths.push(imagePath),
+  );
+  return imagePaths.map((imagePath) => resolveImagePath(fileStore, imagePath));
 }
 
 /** Returns every table, the content of every referenced image, and the settings. */

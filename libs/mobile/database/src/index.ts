@@ -2,6 +2,7 @@ export * from './backup';
 export * from './capture';
 export * from './cleanup';
 export * from './items/hierarchyQueries';
+export * from './items/itemImagePaths';
 export { attachPaths } from './items/itemPaths';
 export * from './items/itemQueries';
 export * from './items/itemSearch';

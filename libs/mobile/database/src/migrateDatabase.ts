@@ -1,11 +1,12 @@
 import type { Database } from '@snipstow/core';
 import { CodedError } from '@snipstow/domain';
 import { CAPTURE_SCHEMA } from './capture/schema';
-import { ITEM_SCHEMA } from './items/schema';
+import { LARGE_ARCHIVE_INDEXES } from './items/largeArchiveIndexes';
+import { CHILD_COUNTS_WITHOUT_TRIGGER, ITEM_SCHEMA } from './items/schema';
 import { MOVE_SCHEMA } from './moves/schema';
 import { REMINDER_SCHEMA } from './reminders/schema';
 import { selectNumber } from './sql';
-import { SYNC_SCHEMA } from './sync/schema';
+import { CLOUD_FILES_BY_ITEM, SYNC_SCHEMA } from './sync/schema';
 import { TAG_SCHEMA } from './tags/schema';
 
 /** A list of single statements, because `execute` takes one at a time. */
@@ -14,6 +15,7 @@ type Migration = readonly string[];
 /** Migration N sets `user_version` to N. Never change a released migration: append one. */
 export const MIGRATIONS: readonly Migration[] = [
   [ITEM_SCHEMA, TAG_SCHEMA, MOVE_SCHEMA, CAPTURE_SCHEMA, REMINDER_SCHEMA, SYNC_SCHEMA].flat(),
+  [LARGE_ARCHIVE_INDEXES, CHILD_COUNTS_WITHOUT_TRIGGER, CLOUD_FILES_BY_ITEM].flat(),
 ];
 
 export async function migrateDatabase(

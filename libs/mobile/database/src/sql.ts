@@ -1,5 +1,10 @@
 import type { SqlExecutor, SqlValue } from '@snipstow/core';
 
+export interface SqlFragment {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 /** Follows `IN` and takes a JSON array, so a list of any length is a single parameter. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 

@@ -1,8 +1,10 @@
 import { File } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import * as fileSystem from 'react-native-fs';
 import { createFileStore } from './fileStore';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn(), FileMode: { ReadOnly: 'r' } }));
+jest.mock('expo-file-system/legacy', () => ({ readDirectoryAsync: jest.fn() }));
 jest.mock('react-native-fs', () => ({
   appendFile: jest.fn(),
   copyFile: jest.fn(),
@@ -36,13 +38,23 @@ it('closes the file handle after a failed read', async () => {
   expect(handle.close).toHaveBeenCalled();
 });
 
-it('lists a directory with modification times in milliseconds', async () => {
-  fileSystem.readDir.mockResolvedValue([
-    { name: 'a.jpg', size: 12, mtime: new Date(1500), isDirectory: () => false },
-  ]);
+it('reads a modification time in milliseconds', async () => {
+  File.mockImplementation((uri) => ({ lastModified: uri === 'file:///a.jpg' ? 1500 : null }));
+
+  expect(await createFileStore().findModifiedAt('/a.jpg')).toBe(1500);
+});
+
+it('lists names by the file URI of the directory', async () => {
+  await createFileStore().listNames('/images');
+
+  expect(readDirectoryAsync).toHaveBeenCalledWith('file:///images');
+});
+
+it('lists a directory with byte counts', async () => {
+  fileSystem.readDir.mockResolvedValue([{ name: 'a.jpg', size: 12, isDirectory: () => false }]);
 
   expect(await createFileStore().listDirectory('/images')).toEqual([
-    { name: 'a.jpg', isDirectory: false, byteCount: 12, modifiedAt: 1500 },
+    { name: 'a.jpg', isDirectory: false, byteCount: 12 },
   ]);
 });
 

@@ -1,5 +1,6 @@
 import type { DirectoryEntry, FileStore } from '@snipstow/core';
 import { File, FileMode } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import * as fileSystem from 'react-native-fs';
 import { toFileUri } from './fileUri';
 import { runFileWrite } from './runFileWrite';
@@ -22,7 +23,6 @@ async function listDirectory(path: string): Promise<DirectoryEntry[]> {
     name: entry.name,
     isDirectory: entry.isDirectory(),
     byteCount: entry.size,
-    modifiedAt: entry.mtime?.getTime() ?? 0,
   }));
 }
 
@@ -43,6 +43,9 @@ export function createFileStore(): FileStore {
     hasPath: (path) => fileSystem.exists(path),
     getByteCount: async (path) => (await fileSystem.stat(path)).size,
     getFreeByteCount: async () => (await fileSystem.getFSInfo()).freeSpace,
+    findModifiedAt: async (path) => new File(toFileUri(path)).lastModified,
+    // `Directory.list` is synchronous, and react-native-fs's `readdir` reads every entry's attributes.
+    listNames: (directory) => readDirectoryAsync(toFileUri(directory)),
     listDirectory,
     createDirectory: (path) => runFileWrite(() => fileSystem.mkdir(path)),
     readBytes,

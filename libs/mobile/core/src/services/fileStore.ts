@@ -6,7 +6,6 @@ export interface DirectoryEntry {
   name: string;
   isDirectory: boolean;
   byteCount: number;
-  modifiedAt: Timestamp;
 }
 
 /**
@@ -23,6 +22,10 @@ export interface FileStore {
   hasPath: (path: string) => Promise<boolean>;
   getByteCount: (path: string) => Promise<number>;
   getFreeByteCount: () => Promise<number>;
+  /** Returns null if the time cannot be read. */
+  findModifiedAt: (path: string) => Promise<Timestamp | null>;
+  listNames: (directory: string) => Promise<string[]>;
+  /** Reads the attributes of every entry, so it is much slower than `listNames`. */
   listDirectory: (path: string) => Promise<DirectoryEntry[]>;
   /** Creates missing ancestors too, and accepts an existing directory. */
   createDirectory: (path: string) => Promise<void>;

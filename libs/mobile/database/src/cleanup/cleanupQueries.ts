@@ -1,12 +1,11 @@
 import type { SqlExecutor } from '@snipstow/core';
 import type { AttentionCriteria, Item } from '@snipstow/domain';
 import { millisecondsInDay } from 'date-fns/constants';
+import { buildAttentionCondition, buildHighScoreQuery } from '../items/attentionQueries';
 import {
   ATTENTION_SCORE,
-  buildAttentionCondition,
   IS_EXPIRED,
   IS_EXPIRING_SOON,
-  MAX_ORDINARY_SCORE,
   NEEDS_ATTENTION,
   UNSEEN_MS,
 } from '../items/attentionScore';
@@ -38,32 +37,22 @@ export function countItemsNeedingAttention(
 }
 
 /** Items that hierarchy repair moved come first, then the highest score, then the longest unseen. */
-export async function listTopCleanupCandidates(
+export function listTopCleanupCandidates(
   executor: SqlExecutor,
   criteria: AttentionCriteria,
   { excludedIds, limit }: { excludedIds: readonly string[]; limit: number },
 ): Promise<ScoredItem[]> {
   // The subquery sorts row ids, so only the returned items are built.
-  function selectTopItems(
-    condition: string,
-    boundCriteria: AttentionCriteria,
-  ): Promise<ScoredItem[]> {
-    return selectJsonRows(
-      bindCriteria(executor, boundCriteria),
-      `${SELECT_SCORED_ITEMS} FROM (
-         SELECT row_id FROM items
-         WHERE ${condition} AND row_id NOT IN (SELECT row_id FROM items WHERE id IN ${JSON_LIST})
-         ORDER BY repair_reason IS NULL, ${ATTENTION_SCORE} DESC, last_seen_at, row_id LIMIT ?
-       ) CROSS JOIN items USING (row_id)`,
-      [JSON.stringify(excludedIds), limit],
-    );
-  }
-
-  // An index finds the highest scores. Every item is scored only if those are too few.
-  const highCriteria = { ...criteria, attentionThreshold: MAX_ORDINARY_SCORE + 1 };
-  const highCondition = `${buildAttentionCondition(highCriteria)} AND ${IS_CANDIDATE}`;
-  const highItems = await selectTopItems(highCondition, highCriteria);
-  return highItems.length === limit ? highItems : selectTopItems(IS_CANDIDATE, criteria);
+  return selectJsonRows(
+    bindCriteria(executor, criteria),
+    `${SELECT_SCORED_ITEMS} FROM (
+       SELECT row_id FROM items
+       WHERE row_id IN (${buildHighScoreQuery(limit + excludedIds.length)})
+         AND id NOT IN ${JSON_LIST} AND ${IS_CANDIDATE}
+       ORDER BY repair_reason IS NULL, ${ATTENTION_SCORE} DESC, last_seen_at, row_id LIMIT ?
+     ) CROSS JOIN items USING (row_id)`,
+    [JSON.stringify(excludedIds), limit],
+  );
 }
 
 /** Keeps the order of `itemIds`, and omits the items that are no longer candidates. */

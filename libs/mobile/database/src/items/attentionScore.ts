@@ -1,10 +1,14 @@
-import { MAX_LEAD_DAYS, type AttentionCriteria } from '@snipstow/domain';
+import { MAX_LEAD_DAYS } from '@snipstow/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 
 // A statement that contains these expressions must run through `bindCriteria`.
 
+const DAYS_PER_POINT = 3;
+
+export const MAX_UNSEEN_POINTS = 40;
+
 /** Further unseen days add nothing to the score. */
-export const MAX_SCORED_DAY_COUNT = 120;
+export const MAX_SCORED_DAY_COUNT = MAX_UNSEEN_POINTS * DAYS_PER_POINT;
 
 export const IS_EXPIRED = '(items.expiry_date < :today)';
 
@@ -20,42 +24,31 @@ export const UNSEEN_MS = `(
   + (items.last_seen_at < :clock_changed_at) * :clock_shift_ms
 )`;
 
-// One point per 3 days. The lower bound covers a clock that was set backward.
+// The lower bound covers a clock that was set backward.
 const UNSEEN_POINTS = `CASE
-  WHEN ${UNSEEN_MS} >= ${MAX_SCORED_DAY_COUNT * millisecondsInDay} THEN 40
-  ELSE max(0, CAST(${UNSEEN_MS} / ${3 * millisecondsInDay} AS INTEGER))
+  WHEN ${UNSEEN_MS} >= ${MAX_SCORED_DAY_COUNT * millisecondsInDay} THEN ${MAX_UNSEEN_POINTS}
+  ELSE max(0, CAST(${UNSEEN_MS} / ${DAYS_PER_POINT * millisecondsInDay} AS INTEGER))
 END`;
 
-const IS_UNLABELED = "(items.name = '' AND items.tag_names = '[]')";
+export const IS_UNLABELED = "(items.name = '' AND items.tag_names = '[]')";
+
+/** The part of the score that does not depend on the date. */
+export const STATIC_POINTS = `(
+  iif(${IS_UNLABELED}, 15, 0) + iif(items.is_container AND items.is_empty, 15, 0)
+)`;
+
+export const STATIC_POINT_VALUES = [30, 15, 0];
+
+const EXPIRY_POINTS = `CASE
+  WHEN items.expiry_date IS NULL THEN 0
+  WHEN ${IS_EXPIRED} THEN 30
+  WHEN ${IS_EXPIRING_SOON} THEN 15
+  ELSE 0
+END`;
 
 /** The terms add up to at most 100. */
-export const ATTENTION_SCORE = `(
-  ${UNSEEN_POINTS}
-  + CASE
-      WHEN items.expiry_date IS NULL THEN 0
-      WHEN ${IS_EXPIRED} THEN 30
-      WHEN ${IS_EXPIRING_SOON} THEN 15
-      ELSE 0
-    END
-  + iif(${IS_UNLABELED}, 15, 0)
-  + iif(items.is_container = 1 AND items.child_count = 0, 15, 0)
-)`;
+export const ATTENTION_SCORE = `(${UNSEEN_POINTS} + ${EXPIRY_POINTS} + ${STATIC_POINTS})`;
 
 export const NEEDS_ATTENTION = `(
   items.repair_reason IS NOT NULL OR ${ATTENTION_SCORE} >= :threshold
 )`;
-
-/** The most that an item can score with a name or tag and without an expiry date. */
-export const MAX_ORDINARY_SCORE = 55;
-
-// The condition of the attention_candidates indexes.
-const CAN_EXCEED_ORDINARY_SCORE = `(
-  items.expiry_date IS NOT NULL OR ${IS_UNLABELED} OR items.repair_reason IS NOT NULL
-)`;
-
-/** Equals NEEDS_ATTENTION. A high threshold implies a condition that lets SQLite skip most items. */
-export function buildAttentionCondition({ attentionThreshold }: AttentionCriteria): string {
-  return attentionThreshold > MAX_ORDINARY_SCORE
-    ? `${CAN_EXCEED_ORDINARY_SCORE} AND ${NEEDS_ATTENTION}`
-    : NEEDS_ATTENTION;
-}

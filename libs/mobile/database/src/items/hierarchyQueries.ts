@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@snipstow/core';
-import type { HierarchyNode, Item, Placement } from '@snipstow/domain';
-import { JSON_LIST, selectJsonRows, selectNumber, toJsonBoolean } from '../sql';
+import type { HierarchyNode, Item, ItemRecord, Placement } from '@snipstow/domain';
+import { JSON_LIST, selectJsonArray, selectNumber, toJsonBoolean } from '../sql';
 import { selectItems } from './itemRows';
 import { attachPaths } from './itemPaths';
 
@@ -61,31 +61,33 @@ export async function countSubtreeItems(
 }
 
 /**
- * Returns every node whose placement can depend on the given items, and every node that those
- * placements depend on: the descendants and the ancestors by `parent_id`.
+ * Returns every stored node whose placement can depend on `records`, and every node that those
+ * placements depend on: the descendants, and the ancestors of both the stored and the new parents.
  */
 export function listRelatedNodes(
   executor: SqlExecutor,
-  itemIds: readonly string[],
+  records: readonly ItemRecord[],
 ): Promise<PlacedNode[]> {
-  return selectJsonRows(
+  const itemIds = records.map((record) => record.id);
+  const newParentIds = new Set(records.map((record) => record.parentId));
+  return selectJsonArray(
     executor,
     `WITH RECURSIVE
-       given (id) AS ${JSON_LIST},
        descendants (id) AS (
-         SELECT id FROM given
+         SELECT value FROM json_each(?)
          UNION SELECT items.id FROM descendants JOIN items ON items.parent_id = descendants.id
        ),
-       ancestors (id) AS (
-         SELECT id FROM given
-         UNION SELECT items.parent_id FROM ancestors JOIN items ON items.id = ancestors.id
+       related (id) AS (
+         SELECT id FROM descendants
+         UNION SELECT value FROM json_each(?)
+         UNION SELECT items.parent_id FROM related JOIN items USING (id)
        )
-     SELECT json_object(
+     SELECT json_group_array(json_object(
        'id', id, 'parentId', parent_id,
        'isActive', ${toJsonBoolean('is_active')}, 'isContainer', ${toJsonBoolean('is_container')},
        'effectiveParentId', effective_parent_id, 'repairReason', repair_reason
-     )
-     FROM items WHERE id IN (SELECT id FROM descendants UNION ALL SELECT id FROM ancestors)`,
-    [JSON.stringify(itemIds)],
+     ))
+     FROM related CROSS JOIN items USING (id)`,
+    [JSON.stringify(itemIds), JSON.stringify([...newParentIds])],
   );
 }

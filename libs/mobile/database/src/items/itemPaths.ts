@@ -3,7 +3,7 @@ import type { Item, PathSegment } from '@snipstow/domain';
 import { JSON_LIST, selectJsonArray } from '../sql';
 
 /** Maps each given item and each of its ancestors to the path that ends with that item. */
-export async function loadPathsById(
+async function loadPathsById(
   executor: SqlExecutor,
   itemIds: readonly (string | null)[],
 ): Promise<Map<string | null, PathSegment[]>> {

@@ -96,17 +96,3 @@ export function listDiscardedIds(executor: SqlExecutor): Promise<string[]> {
 export function countDiscardedItems(executor: SqlExecutor): Promise<number> {
   return selectNumber(executor, `SELECT count(*) FROM items WHERE ${IS_DISCARDED}`);
 }
-
-/** With `includesUnpushedTombstones`, a deleted item keeps its images until it is pushed. */
-export async function listItemImagePaths(
-  executor: SqlExecutor,
-  { includesUnpushedTombstones }: { includesUnpushedTombstones: boolean },
-): Promise<string[]> {
-  const pathPairs = await selectJsonArray<(string | null)[]>(
-    executor,
-    `SELECT json_group_array(json_array(photo_path, thumb_path)) FROM items
-     WHERE deleted_at IS NULL OR (? AND is_dirty = 1)`,
-    [Number(includesUnpushedTombstones)],
-  );
-  return pathPairs.flat().filter((imagePath) => imagePath !== null);
-}

@@ -9,10 +9,23 @@ import {
 } from '@snipstow/domain';
 import { JSON_LIST } from '../sql';
 
-type Column = [name: string, getValue: (record: ItemRecord) => SqlValue | boolean];
+export interface RowChange<Row> {
+  previous: Row;
+  next: Row;
+}
 
-const ID_COLUMN: Column = ['id', (record) => record.id];
-const RECORD_COLUMNS: readonly Column[] = [
+export type ItemPlacement = Placement & { id: string };
+
+type Column<Row> = [name: string, getValue: (row: Row) => SqlValue | boolean];
+
+const ID_COLUMN: Column<{ id: string }> = ['id', (row) => row.id];
+
+const PLACEMENT_COLUMNS: readonly Column<Placement>[] = [
+  ['effective_parent_id', (placement) => placement.effectiveParentId],
+  ['repair_reason', (placement) => placement.repairReason],
+];
+
+const RECORD_COLUMNS: readonly Column<ItemRecord>[] = [
   ['parent_id', (record) => record.parentId],
   ['name', (record) => record.name],
   ['note', (record) => record.note],
@@ -38,17 +51,17 @@ const RECORD_COLUMNS: readonly Column[] = [
 const WITH_GIVEN_ROWS =
   'WITH given (cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))';
 
-function serializeRows(records: readonly ItemRecord[], columns: readonly Column[]): string {
-  return JSON.stringify(records.map((record) => columns.map(([, getValue]) => getValue(record))));
+function serializeRows<Row>(rows: readonly Row[], columns: readonly Column<Row>[]): string {
+  return JSON.stringify(rows.map((row) => columns.map(([, getValue]) => getValue(row))));
 }
 
-/** The caller then updates placements and the search and tag indexes. */
+/** The caller then updates the subtree sizes and the search and tag indexes. */
 export async function insertItemRows(
   executor: SqlExecutor,
-  records: readonly ItemRecord[],
+  records: readonly (ItemRecord & Placement)[],
   { marksDirty }: { marksDirty: boolean },
 ): Promise<void> {
-  const columns = [ID_COLUMN, ...RECORD_COLUMNS];
+  const columns = [ID_COLUMN, ...RECORD_COLUMNS, ...PLACEMENT_COLUMNS];
   await executor.execute(
     `${WITH_GIVEN_ROWS}
      INSERT INTO items (is_dirty, ${columns.map(([name]) => name).join(', ')})
@@ -57,39 +70,47 @@ export async function insertItemRows(
   );
 }
 
-/**
- * Like `insertItemRows`, for rows that hold `previous`. It never clears the dirty flag. It sets only
- * the columns that change, because SQLite rewrites every index that contains an assigned column.
- */
-export async function updateItemRows(
+/** Sets only the columns that change, because SQLite rewrites every index on an assigned column. */
+async function updateChangedColumns<Row extends { id: string }>(
   executor: SqlExecutor,
-  changes: readonly { previous: ItemRecord; next: ItemRecord }[],
-  { marksDirty }: { marksDirty: boolean },
+  columns: readonly Column<Row>[],
+  changes: readonly RowChange<Row>[],
+  constantAssignments: readonly string[] = [],
 ): Promise<void> {
-  const changedColumns = RECORD_COLUMNS.filter(([, getValue]) =>
+  const changedColumns = columns.filter(([, getValue]) =>
     changes.some(({ previous, next }) => getValue(previous) !== getValue(next)),
   );
+  if (changedColumns.length === 0) return;
   const assignments = changedColumns.map(([name], index) => `${name} = cells ->> ${index + 1}`);
-  const records = changes.map((change) => change.next);
+  const rows = changes.map((change) => change.next);
   await executor.execute(
     `${WITH_GIVEN_ROWS}
-     UPDATE items SET ${['is_dirty = max(is_dirty, ?)', ...assignments].join(', ')}
+     UPDATE items SET ${[...assignments, ...constantAssignments].join(', ')}
      FROM given WHERE items.id = cells ->> 0`,
-    [serializeRows(records, [ID_COLUMN, ...changedColumns]), Number(marksDirty)],
+    [serializeRows(rows, [ID_COLUMN, ...changedColumns])],
   );
 }
 
-export async function updatePlacements(
+/** Like `insertItemRows`, for rows that hold `previous`. It never clears the dirty flag. */
+export function updateItemRows(
   executor: SqlExecutor,
-  placements: readonly (Placement & { id: string })[],
+  changes: readonly RowChange<ItemRecord>[],
+  { marksDirty }: { marksDirty: boolean },
 ): Promise<void> {
-  await executor.execute(
-    `UPDATE items SET
-       effective_parent_id = placement.value ->> 'effectiveParentId',
-       repair_reason = placement.value ->> 'repairReason'
-     FROM json_each(?) AS placement WHERE items.id = placement.value ->> 'id'`,
-    [JSON.stringify(placements)],
+  return updateChangedColumns(
+    executor,
+    RECORD_COLUMNS,
+    changes,
+    marksDirty ? ['is_dirty = 1'] : [],
   );
+}
+
+/** The caller then calls `updateSubtreeSizes`. */
+export function updatePlacements(
+  executor: SqlExecutor,
+  changes: readonly RowChange<ItemPlacement>[],
+): Promise<void> {
+  return updateChangedColumns(executor, PLACEMENT_COLUMNS, changes);
 }
 
 export async function updateSearchIndex(

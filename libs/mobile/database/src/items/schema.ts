@@ -52,7 +52,6 @@ export const ITEM_SCHEMA = [
   `CREATE INDEX discarded_items ON items (updated_at)
     WHERE status = 'discarded' AND deleted_at IS NULL`,
 
-  // Rows are inserted without effective_parent_id, so this one trigger sees every change.
   `CREATE TRIGGER update_child_counts AFTER UPDATE OF effective_parent_id ON items BEGIN
     UPDATE items SET child_count = child_count - 1 WHERE id = old.effective_parent_id;
     UPDATE items SET child_count = child_count + 1 WHERE id = new.effective_parent_id;
@@ -79,3 +78,6 @@ export const ITEM_SCHEMA = [
     tokenize = 'ascii', prefix = '1 2 3', detail = column, content = '', contentless_delete = 1
   )`,
 ];
+
+/** Part of migration 2. `updateSubtreeSizes` maintains `child_count`, with one write per parent. */
+export const CHILD_COUNTS_WITHOUT_TRIGGER = ['DROP TRIGGER update_child_counts'];

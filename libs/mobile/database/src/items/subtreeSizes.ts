@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@snipstow/core';
+import { MAX_DEPTH } from '@snipstow/domain';
 import { JSON_LIST } from '../sql';
-import { loadPathsById } from './itemPaths';
 
 export interface SubtreeSize {
   rootId: string;
@@ -8,16 +8,23 @@ export interface SubtreeSize {
   descendantCount: number;
 }
 
+export interface ChildCountChange {
+  id: string;
+  depth: number;
+  delta: number;
+}
+
 // A child without children has descendant_count 0 and subtree_height 1, so only the others are read.
 const UPDATE_FROM_CHILDREN = `
-  UPDATE items SET (descendant_count, subtree_height) = (
-    SELECT items.child_count + coalesce(sum(child.descendant_count), 0),
-      1 + coalesce(max(child.subtree_height), min(1, items.child_count))
+  UPDATE items SET (child_count, descendant_count, subtree_height) = (
+    SELECT items.child_count + delta.value,
+      items.child_count + delta.value + coalesce(sum(child.descendant_count), 0),
+      1 + coalesce(max(child.subtree_height), min(1, items.child_count + delta.value))
     FROM items AS child
     WHERE child.effective_parent_id = items.id AND child.is_active = 1 AND child.is_container = 1
       AND child.is_empty = 0
   )
-  WHERE id IN ${JSON_LIST}`;
+  FROM json_each(?) AS delta WHERE items.id = delta.key`;
 
 /** Returns no row for an item without children. */
 export function listSubtreeSizes(
@@ -31,16 +38,15 @@ export function listSubtreeSizes(
   );
 }
 
-/** Updates the items that gained or lost a child, and their ancestors, deepest level first. */
+/** `changes` must include every ancestor of each of its items. The deepest level is updated first. */
 export async function updateSubtreeSizes(
   executor: SqlExecutor,
-  parentIds: readonly (string | null)[],
+  changes: readonly ChildCountChange[],
 ): Promise<void> {
-  const levels: (string | null)[][] = [];
-  for (const [itemId, path] of await loadPathsById(executor, parentIds)) {
-    (levels[path.length - 1] ??= []).push(itemId);
-  }
-  for (const itemIds of levels.reverse()) {
-    await executor.execute(UPDATE_FROM_CHILDREN, [JSON.stringify(itemIds)]);
+  for (let depth = MAX_DEPTH; depth >= 1; depth -= 1) {
+    const level = changes.filter((change) => change.depth === depth);
+    if (level.length === 0) continue;
+    const deltasById = Object.fromEntries(level.map(({ id, delta }) => [id, delta]));
+    await executor.execute(UPDATE_FROM_CHILDREN, [JSON.stringify(deltasById)]);
   }
 }

@@ -1,45 +1,47 @@
 import type { SqlExecutor } from '@snipstow/core';
-import { JSON_LIST, selectValues } from '../sql';
+import { JSON_LIST, selectJsonArray } from '../sql';
 
 export interface CloudFile {
   imagePath: string;
   itemId: string;
 }
 
+const SELECT_GIVEN_FILES = "SELECT value ->> 'itemId', value ->> 'imagePath' FROM json_each(?)";
+
 export async function insertCloudFiles(
   executor: SqlExecutor,
   files: readonly CloudFile[],
 ): Promise<void> {
   await executor.execute(
-    `INSERT OR IGNORE INTO cloud_files (image_path, item_id)
-     SELECT value ->> 'imagePath', value ->> 'itemId' FROM json_each(?)`,
+    `INSERT OR IGNORE INTO cloud_files (item_id, image_path) ${SELECT_GIVEN_FILES}`,
     [JSON.stringify(files)],
   );
 }
 
 export async function deleteCloudFiles(
   executor: SqlExecutor,
-  imagePaths: readonly string[],
+  files: readonly CloudFile[],
 ): Promise<void> {
-  await executor.execute(`DELETE FROM cloud_files WHERE image_path IN ${JSON_LIST}`, [
-    JSON.stringify(imagePaths),
-  ]);
+  await executor.execute(
+    `DELETE FROM cloud_files WHERE (item_id, image_path) IN (${SELECT_GIVEN_FILES})`,
+    [JSON.stringify(files)],
+  );
 }
 
-/** Returns those of `imagePaths` that this device uploaded or downloaded. */
+/** Returns the image paths that this device uploaded or downloaded for the given items. */
 export async function findUploadedPaths(
   executor: SqlExecutor,
-  imagePaths: readonly string[],
+  itemIds: readonly string[],
 ): Promise<Set<string>> {
-  const sql = `SELECT image_path FROM cloud_files WHERE image_path IN ${JSON_LIST}`;
-  return new Set(await selectValues<string>(executor, sql, [JSON.stringify(imagePaths)]));
+  const sql = `SELECT json_group_array(image_path) FROM cloud_files WHERE item_id IN ${JSON_LIST}`;
+  return new Set(await selectJsonArray<string>(executor, sql, [JSON.stringify(itemIds)]));
 }
 
 /** Lists the cloud files of items whose purged tombstone has reached the cloud. */
-export function listPurgedImagePaths(executor: SqlExecutor): Promise<string[]> {
-  return selectValues(
-    executor,
-    `SELECT image_path FROM items CROSS JOIN cloud_files ON cloud_files.item_id = items.id
+export function listPurgedFiles(executor: SqlExecutor): Promise<CloudFile[]> {
+  return executor.execute(
+    `SELECT item_id AS itemId, image_path AS imagePath
+     FROM items CROSS JOIN cloud_files ON cloud_files.item_id = items.id
      WHERE is_purged = 1 AND is_dirty = 0`,
   );
 }

@@ -27,3 +27,15 @@ export const SYNC_SCHEMA = [
     WHERE deleted_at IS NOT NULL AND is_purged = 0`,
   `CREATE INDEX purged_tombstones ON items (id) WHERE is_purged = 1`,
 ];
+
+/** Part of migration 2. Random keys make each index costly to write, so the table has only one. */
+export const CLOUD_FILES_BY_ITEM = [
+  'ALTER TABLE cloud_files RENAME TO cloud_files_by_path',
+  `CREATE TABLE cloud_files (
+    item_id TEXT NOT NULL,
+    image_path TEXT NOT NULL,
+    PRIMARY KEY (item_id, image_path)
+  ) STRICT, WITHOUT ROWID`,
+  'INSERT INTO cloud_files SELECT item_id, image_path FROM cloud_files_by_path ORDER BY item_id',
+  'DROP TABLE cloud_files_by_path',
+];

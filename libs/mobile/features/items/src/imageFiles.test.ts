@@ -1,9 +1,11 @@
+import { IMAGE_PATH_PAGE_SIZE } from '@snipstow/database';
 import {
   createTestServices,
   grantPremium,
   insertItemWithImages,
   relaunchServices,
 } from '@snipstow/dev/testing';
+import { fillArchive } from '@snipstow/dev/testing/items';
 import { deleteUnreferencedFiles } from './imageFiles';
 import { deleteItems, discardItem } from './removeItems';
 
@@ -46,4 +48,15 @@ it.each([
   await deleteUnreferencedFiles(relaunchServices(services));
 
   expect(services.fileStore.listFilePaths('/data')).toHaveLength(2);
+});
+
+it('keeps the images of the items on both sides of a page boundary', async () => {
+  grantPremium(services);
+  await fillArchive(services, IMAGE_PATH_PAGE_SIZE - 1);
+  await insertItemWithImages(services);
+  await insertItemWithImages(services);
+
+  await deleteUnreferencedFiles(relaunchServices(services));
+
+  expect(services.fileStore.listFilePaths('/data')).toHaveLength(4);
 });

@@ -1,8 +1,11 @@
 import { isSyncActive, resolveImagePath, type Services } from '@snipstow/core';
-import { listDraftImagePaths, listItemImagePaths } from '@snipstow/database';
+import { listDraftImagePaths, visitItemImagePaths } from '@snipstow/database';
 import { IMAGE_DIRECTORY } from '@snipstow/domain';
 
 export type FileServices = Pick<Services, 'fileStore' | 'logger'>;
+
+type CleanupServices = FileServices &
+  Pick<Services, 'database' | 'entitlementStore' | 'launchedAt' | 'settingsStore'>;
 
 /** Never rejects, so that a failed cleanup cannot replace the outcome of the operation before it. */
 export async function deletePaths(
@@ -27,23 +30,27 @@ export function deleteImageFiles(
   return deletePaths(services, paths);
 }
 
-/** Keeps files written since `launchedAt`, because their rows may not be committed yet. */
-export async function deleteUnreferencedFiles(
-  services: FileServices &
-    Pick<Services, 'database' | 'entitlementStore' | 'launchedAt' | 'settingsStore'>,
-): Promise<void> {
-  const { database, fileStore, launchedAt } = services;
-  const files = await fileStore.listDirectory(resolveImagePath(fileStore, IMAGE_DIRECTORY));
-  const includesUnpushedTombstones = isSyncActive(services);
-  const referencedPaths = await database.runTransaction(async (transaction) => {
-    const draftPaths = await listDraftImagePaths(transaction);
-    const itemPaths = await listItemImagePaths(transaction, { includesUnpushedTombstones });
-    return new Set([...draftPaths, ...itemPaths]);
-  });
+async function listUnreferencedPaths(services: CleanupServices): Promise<string[]> {
+  const { database, fileStore } = services;
+  const directory = resolveImagePath(fileStore, IMAGE_DIRECTORY);
+  const unreferencedNames = new Set(await fileStore.listNames(directory));
 
-  const unreferencedPaths = files
-    .filter((file) => file.modifiedAt < launchedAt)
-    .map((file) => `${IMAGE_DIRECTORY}/${file.name}`)
-    .filter((imagePath) => !referencedPaths.has(imagePath));
-  await deleteImageFiles(services, unreferencedPaths);
+  function markReferenced(imagePath: string): void {
+    unreferencedNames.delete(imagePath.slice(`${IMAGE_DIRECTORY}/`.length));
+  }
+
+  // Drafts come first, so that a draft that is saved meanwhile is read as a draft or as an item.
+  (await listDraftImagePaths(database)).forEach(markReferenced);
+  const includesUnpushedTombstones = isSyncActive(services);
+  await visitItemImagePaths(database, { includesUnpushedTombstones }, markReferenced);
+  return [...unreferencedNames].map((name) => `${directory}/${name}`);
+}
+
+/** Keeps files written since `launchedAt`, because their rows may not be committed yet. */
+export async function deleteUnreferencedFiles(services: CleanupServices): Promise<void> {
+  for (const path of await listUnreferencedPaths(services)) {
+    const modifiedAt = await services.fileStore.findModifiedAt(path);
+    if (modifiedAt !== null && modifiedAt < services.launchedAt)
+      await deletePaths(services, [path]);
+  }
 }

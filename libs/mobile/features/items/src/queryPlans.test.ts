@@ -1,5 +1,13 @@
-import { countSubtreeItems, listChildContainers, listChildren } from '@snipstow/database';
-import { insertNestedItems, searchNames } from '@snipstow/dev/testing/items';
+import {
+  countSubtreeItems,
+  listChildContainers,
+  listChildIds,
+  listChildren,
+  listMatchingContainers,
+  listTopCleanupCandidates,
+} from '@snipstow/database';
+import { getCriteria } from '@snipstow/dev/testing/expiry';
+import { insertManyItems, insertNestedItems, searchNames } from '@snipstow/dev/testing/items';
 import { createTestServices } from '@snipstow/dev/testing';
 import { createItem } from './createItem';
 import { listMoveHistory, undoMoveBatch } from './moveHistory';
@@ -20,7 +28,7 @@ beforeEach(async () => {
   batch = await moveItems(services, [items[2].id], closet.id);
 });
 
-/** The app never runs ANALYZE, so a plan does not depend on the size of the archive. */
+/** The app never runs ANALYZE, so a statement's plan does not depend on the size of the archive. */
 async function explainStatements(runStatements) {
   const statements = [];
   services.database.setStatementHook((sql) => statements.push(sql));
@@ -37,6 +45,18 @@ it.each([
   ['a text search', () => searchNames(services, 'box', { tagIds: ['winter'] })],
   ['a tag filter', () => searchNames(services, '', { tagIds: ['winter'] })],
   ['the expired filter', () => searchNames(services, '', { expiry: 'expired' })],
+  [
+    'an attention filter with few matches',
+    () => searchNames(services, '', { needsAttention: true }),
+  ],
+  [
+    'a Cleanup round',
+    () =>
+      listTopCleanupCandidates(services.database, getCriteria(services), {
+        excludedIds: [],
+        limit: 10,
+      }),
+  ],
   ['creating an item', () => createItem(services, { parentId: box.id, tagNames: ['winter'] })],
   ['editing an item', () => updateItem(services, box.id, { name: 'Crate' })],
   ['moving an item', () => moveItems(services, [box.id], null)],
@@ -52,13 +72,22 @@ it.each([
   ['the newest children', () => listChildren(services.database, null, 'newest', FIRST_PAGE)],
   ['children by name', () => listChildren(services.database, null, 'name', FIRST_PAGE)],
   ['the picker', () => listChildContainers(services.database, null, FIRST_PAGE)],
+  ["the picker's search", () => listMatchingContainers(services.database, 'b', FIRST_PAGE)],
   ['all items', () => searchNames(services, '')],
 ])('reads %s in index order', async (_description, runStatements) => {
   expect(await explainStatements(runStatements)).not.toMatch(/ORDER BY/);
 });
 
-it('scores only the candidates for the attention filter', async () => {
+it('reads only an index for an attention filter that matches thousands of items', async () => {
+  await insertManyItems(services, { ...box, expiryDate: '2020-01-31', lastSeenAt: 0 }, 2000);
+
   const plan = await explainStatements(() => searchNames(services, '', { needsAttention: true }));
 
-  expect(plan).toContain('SCAN items USING INDEX attention_candidates_by_name');
+  expect(plan).toContain('SCAN items USING COVERING INDEX attention_candidates_by_name');
+});
+
+it('reads only an index to select all children', async () => {
+  const plan = await explainStatements(() => listChildIds(services.database, closet.id));
+
+  expect(plan).toContain('SEARCH items USING COVERING INDEX');
 });

@@ -141,7 +141,7 @@ it('saves every photo exactly once, whichever step of the queue the app ends at'
 
     services = createCaptureServices(relaunchServices(services));
     await resumeCapture(services);
-    await deleteUnreferencedFiles(services, services.clock.getTime());
+    await deleteUnreferencedFiles(services);
     await waitForQueue(services);
 
     expect(await listImageWidths('photoPath')).toEqual([41, 42]);

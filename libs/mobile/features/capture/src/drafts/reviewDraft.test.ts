@@ -170,9 +170,20 @@ describe('prepareReview', () => {
     services.cutout.setSubjectCount(2);
     await reviewPhoto();
 
-    await deleteUnreferencedFiles(relaunchServices(services), services.clock.getTime());
+    await deleteUnreferencedFiles(relaunchServices(services));
 
     expect(services.fileStore.listFilePaths('/data')).toHaveLength(5);
+  });
+
+  it('keeps its files if it is saved between two queries of that cleanup', async () => {
+    const draft = await reviewPhoto();
+    let savePromise;
+    services.database.setStatementHook(() => void (savePromise ??= saveCutout(draft)));
+
+    await deleteUnreferencedFiles(relaunchServices(services));
+    await savePromise;
+
+    expect(services.fileStore.listFilePaths('/data')).toHaveLength(2);
   });
 });
 

@@ -64,8 +64,7 @@ async function attemptMerge(
   const itemIds = records.map((record) => record.id);
   const versions = [...records, ...(await listDeferredRecords(transaction, itemIds))];
   const plannedChanges = await listMergeChanges(transaction, versions);
-  const imagePaths = plannedChanges.flatMap(({ next }) => listLiveImagePaths(next));
-  const recordedPaths = await findUploadedPaths(transaction, imagePaths);
+  const recordedPaths = await findUploadedPaths(transaction, itemIds);
   const knownPaths = new Set([...recordedPaths, ...unavailablePaths]);
   const candidates = await Promise.all(
     plannedChanges.map((change) => createCandidate(run, change, knownPaths)),

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@snipstow/core';
 import {
   deleteCloudFiles,
   insertCloudFiles,
-  listPurgedImagePaths,
+  listPurgedFiles,
   listUnpurgedTombstones,
 } from '@snipstow/database';
 import { listImagePaths, type ItemChanges } from '@snipstow/domain';
@@ -44,10 +44,10 @@ export async function purgeTombstones({ services }: SyncRun): Promise<void> {
 
 export async function deletePurgedImages(run: SyncRun): Promise<void> {
   const { database } = run.services;
-  for (const imagePaths of splitIntoBatches(await listPurgedImagePaths(database))) {
-    await runTransfers(imagePaths, (imagePath) =>
+  for (const files of splitIntoBatches(await listPurgedFiles(database))) {
+    await runTransfers(files, ({ imagePath }) =>
       callStore(run, (store, options) => store.deleteFile(imagePath, options)),
     );
-    await deleteCloudFiles(database, imagePaths);
+    await deleteCloudFiles(database, files);
   }
 }

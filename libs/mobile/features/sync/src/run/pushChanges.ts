@@ -26,7 +26,7 @@ async function listPushableRecords(
   itemIds: readonly string[],
 ): Promise<SyncRecord[]> {
   const items = await listItemsByIds(executor, itemIds);
-  const uploadedPaths = await findUploadedPaths(executor, items.flatMap(listLiveImagePaths));
+  const uploadedPaths = await findUploadedPaths(executor, itemIds);
   return items
     .filter((item) => listLiveImagePaths(item).every((imagePath) => uploadedPaths.has(imagePath)))
     .map((item) => ({ ...toItemRecord(item), formatVersion: SYNC_FORMAT_VERSION }));

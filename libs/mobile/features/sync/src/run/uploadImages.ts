@@ -39,8 +39,8 @@ export async function uploadImages(
   items: readonly ItemRecord[],
   progress: ProgressCounter,
 ): Promise<void> {
-  const imagePaths = items.flatMap(listLiveImagePaths);
-  const uploadedPaths = await findUploadedPaths(run.services.database, imagePaths);
+  const itemIds = items.map((item) => item.id);
+  const uploadedPaths = await findUploadedPaths(run.services.database, itemIds);
   await runImageTransfers(run, items, async (item, client) => {
     await uploadItemImages(run, client, item, uploadedPaths);
     progress.completeItem();

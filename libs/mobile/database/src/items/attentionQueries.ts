@@ -1,0 +1,51 @@
+import type { AttentionCriteria } from '@snipstow/domain';
+import {
+  STATIC_POINT_VALUES,
+  STATIC_POINTS,
+  IS_EXPIRED,
+  IS_EXPIRING_SOON,
+  IS_UNLABELED,
+  MAX_UNSEEN_POINTS,
+  NEEDS_ATTENTION,
+} from './attentionScore';
+
+// These fragments let SQLite skip items that cannot score high enough. They never change a result.
+
+/** The most that an item can score with a name or tag and without an expiry date. */
+const MAX_ORDINARY_SCORE = 55;
+
+// The condition of the attention_candidates indexes.
+const CAN_EXCEED_ORDINARY_SCORE = `items.is_active = 1 AND (
+  items.expiry_date IS NOT NULL OR ${IS_UNLABELED} OR items.repair_reason IS NOT NULL
+)`;
+
+const SELECT_ACTIVE_ROW_IDS = 'SELECT row_id FROM items WHERE is_active = 1';
+
+/** Equals NEEDS_ATTENTION. A high threshold implies a condition that lets SQLite skip most items. */
+export function buildAttentionCondition({ attentionThreshold }: AttentionCriteria): string {
+  return attentionThreshold > MAX_ORDINARY_SCORE
+    ? `${CAN_EXCEED_ORDINARY_SCORE} AND ${NEEDS_ATTENTION}`
+    : NEEDS_ATTENTION;
+}
+
+/**
+ * Selects row ids, some repeatedly, among which are all repaired items and the `itemCount` highest
+ * scores of at least `minScore`. Without expiry points, the longest unseen item has the highest
+ * score of all items with its STATIC_POINTS.
+ */
+export function buildHighScoreQuery(itemCount: number, minScore = 0): string {
+  const longestUnseenQueries = STATIC_POINT_VALUES.filter(
+    (points) => points + MAX_UNSEEN_POINTS >= minScore,
+  ).map(
+    (points) => `SELECT * FROM (
+      ${SELECT_ACTIVE_ROW_IDS} AND ${STATIC_POINTS} = ${points}
+      ORDER BY last_seen_at, row_id LIMIT ${itemCount}
+    )`,
+  );
+  return [
+    `${SELECT_ACTIVE_ROW_IDS} AND unlikely(repair_reason IS NOT NULL)`,
+    `${SELECT_ACTIVE_ROW_IDS} AND ${IS_EXPIRED}`,
+    `${SELECT_ACTIVE_ROW_IDS} AND ${IS_EXPIRING_SOON}`,
+    ...longestUnseenQueries,
+  ].join(' UNION ALL ');
+}

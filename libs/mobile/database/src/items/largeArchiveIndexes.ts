@@ -1,0 +1,31 @@
+// row_id follows the sort column, because it breaks ties in every sort clause.
+const SCORE_COLUMNS = `row_id, last_seen_at, is_container, is_empty,
+  expiry_date, reminder_lead_days, repair_reason, name, tag_names`;
+
+const CAN_EXCEED_ORDINARY_SCORE = `is_active = 1 AND (
+  expiry_date IS NOT NULL OR (name = '' AND tag_names = '[]') OR repair_reason IS NOT NULL
+)`;
+
+/** Part of migration 2. With these indexes, a query that visits thousands of items reads few rows. */
+export const LARGE_ARCHIVE_INDEXES = [
+  'DROP INDEX children_by_created_at',
+  `CREATE INDEX children_by_created_at ON items (effective_parent_id, created_at, row_id, id)
+    WHERE is_active = 1`,
+
+  `CREATE INDEX containers_in_picker_order ON items (is_empty, sort_name)
+    WHERE is_active = 1 AND is_container = 1`,
+
+  'DROP INDEX attention_candidates_by_created_at',
+  `CREATE INDEX attention_candidates_by_created_at ON items (created_at, ${SCORE_COLUMNS})
+    WHERE ${CAN_EXCEED_ORDINARY_SCORE}`,
+
+  'DROP INDEX attention_candidates_by_name',
+  `CREATE INDEX attention_candidates_by_name ON items (sort_name, ${SCORE_COLUMNS})
+    WHERE ${CAN_EXCEED_ORDINARY_SCORE}`,
+
+  // SQLite uses this index only while its expression equals STATIC_POINTS in attentionScore.ts.
+  `CREATE INDEX items_by_static_points ON items (
+    iif(name = '' AND tag_names = '[]', 15, 0) + iif(is_container AND is_empty, 15, 0),
+    last_seen_at, row_id, expiry_date, reminder_lead_days, repair_reason
+  ) WHERE is_active = 1`,
+];
