@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@snipstow/core';
 import type { AttentionCriteria, Item } from '@snipstow/domain';
 import { millisecondsInDay } from 'date-fns/constants';
-import { buildAttentionCondition, buildHighScoreQuery } from '../items/attentionQueries';
+import { buildAttentionCountQuery, buildHighScoreQuery } from '../items/attentionQueries';
 import {
   ATTENTION_SCORE,
   IS_EXPIRED,
@@ -30,10 +30,7 @@ export function countItemsNeedingAttention(
   executor: SqlExecutor,
   criteria: AttentionCriteria,
 ): Promise<number> {
-  return selectNumber(
-    bindCriteria(executor, criteria),
-    `SELECT count(*) FROM items WHERE items.is_active = 1 AND ${buildAttentionCondition(criteria)}`,
-  );
+  return selectNumber(bindCriteria(executor, criteria), buildAttentionCountQuery(criteria));
 }
 
 /** Items that hierarchy repair moved come first, then the highest score, then the longest unseen. */

@@ -28,6 +28,14 @@ export function buildAttentionCondition({ attentionThreshold }: AttentionCriteri
     : NEEDS_ATTENTION;
 }
 
+/** Counts the items that need attention from an index that holds every term of the score. */
+export function buildAttentionCountQuery({ attentionThreshold }: AttentionCriteria): string {
+  return attentionThreshold > MAX_ORDINARY_SCORE
+    ? `SELECT count(*) FROM items WHERE ${CAN_EXCEED_ORDINARY_SCORE} AND ${NEEDS_ATTENTION}`
+    : `SELECT count(*) FROM items INDEXED BY items_by_static_points
+       WHERE items.is_active = 1 AND ${NEEDS_ATTENTION}`;
+}
+
 /**
  * Selects row ids, some repeatedly, among which are all repaired items and the `itemCount` highest
  * scores of at least `minScore`. Without expiry points, the longest unseen item has the highest
