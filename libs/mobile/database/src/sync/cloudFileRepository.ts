@@ -37,6 +37,14 @@ export async function findUploadedPaths(
   return new Set(await selectJsonArray<string>(executor, sql, [JSON.stringify(itemIds)]));
 }
 
+/** Lists the images that were downloaded for a new item whose record is not merged yet. */
+export function listUnmergedImagePaths(executor: SqlExecutor): Promise<string[]> {
+  return selectJsonArray(
+    executor,
+    'SELECT json_group_array(image_path) FROM cloud_files WHERE item_id NOT IN (SELECT id FROM items)',
+  );
+}
+
 /** Lists the cloud files of items whose purged tombstone has reached the cloud. */
 export function listPurgedFiles(executor: SqlExecutor): Promise<CloudFile[]> {
   return executor.execute(

@@ -1,5 +1,5 @@
 import { resolveImagePath } from '@snipstow/core';
-import { listTags } from '@snipstow/database';
+import { findItem, listTags } from '@snipstow/database';
 import {
   exportZip,
   listUndeletedItems,
@@ -8,9 +8,11 @@ import {
   restoreZip,
 } from '@snipstow/dev/backup/backupTesting';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
+import { fillArchive } from '@snipstow/dev/testing/items';
 import { createImagePath, isActiveItem } from '@snipstow/domain';
 import { deleteItems, discardItem } from '@snipstow/feature-items';
 import fc from 'fast-check';
+import { CHUNK_SIZE } from './progress';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 60 };
 
@@ -110,4 +112,14 @@ it('changes nothing when a backup is restored twice', async () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+it('restores every item of an archive that merges several chunks at once', async () => {
+  const [source, destination] = [await createTestServices(), await createTestServices()];
+  const itemCount = 10 * CHUNK_SIZE + 100;
+  const containerId = await fillArchive(source, itemCount);
+
+  await restoreZip(destination, await exportZip(source));
+
+  expect((await findItem(destination.database, containerId)).childCount).toBe(itemCount - 1);
 });

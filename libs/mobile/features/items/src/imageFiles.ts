@@ -1,5 +1,9 @@
 import { isSyncActive, resolveImagePath, type Services } from '@snipstow/core';
-import { listDraftImagePaths, visitItemImagePaths } from '@snipstow/database';
+import {
+  listDraftImagePaths,
+  listUnmergedImagePaths,
+  visitItemImagePaths,
+} from '@snipstow/database';
 import { IMAGE_DIRECTORY } from '@snipstow/domain';
 
 export type FileServices = Pick<Services, 'fileStore' | 'logger'>;
@@ -41,8 +45,11 @@ async function listUnreferencedPaths(services: CleanupServices): Promise<string[
 
   // Drafts come first, so that a draft that is saved meanwhile is read as a draft or as an item.
   (await listDraftImagePaths(database)).forEach(markReferenced);
-  const includesUnpushedTombstones = isSyncActive(services);
-  await visitItemImagePaths(database, { includesUnpushedTombstones }, markReferenced);
+  const isSyncing = isSyncActive(services);
+  await visitItemImagePaths(database, { includesUnpushedTombstones: isSyncing }, markReferenced);
+  if (isSyncing && unreferencedNames.size > 0) {
+    (await listUnmergedImagePaths(database)).forEach(markReferenced);
+  }
   return [...unreferencedNames].map((name) => `${directory}/${name}`);
 }
 

@@ -5,6 +5,14 @@ import { saveItemVersions, type VersionChange } from './saveItemVersions';
 
 export type { VersionChange };
 
+/**
+ * Records have random ids, so a merge rewrites pages all over each index. A long import costs the
+ * same per record at every size only if each of its merges has a fixed share of `itemCount`.
+ */
+export function calculateMergeSize(itemCount: number): number {
+  return Math.floor(itemCount / 10);
+}
+
 /** Returns what merging `records` would change, without writing. An id may occur repeatedly. */
 export async function listMergeChanges(
   executor: SqlExecutor,

@@ -1,6 +1,6 @@
 import type { ProgressOptions, SqlExecutor } from '@snipstow/core';
 import { applyEdit, type ItemRecord } from '@snipstow/domain';
-import { mergeItemRecords } from '@snipstow/feature-items';
+import { calculateMergeSize, mergeItemRecords } from '@snipstow/feature-items';
 import { assertNotAborted, processInChunks } from '../progress';
 import type { ImageImporter } from './imageImporter';
 import type { PlannedItem } from './planRestore';
@@ -39,12 +39,16 @@ export async function applyPlan(
   }
 
   const mergedItems = plan.filter((item) => item.outcome !== 'alreadyRecovered');
-  await processInChunks(mergedItems, progress, async (items) => {
-    const records: ItemRecord[] = [];
+  const mergeSize = calculateMergeSize(mergedItems.length);
+  let records: ItemRecord[] = [];
+  await processInChunks(mergedItems, progress, async (items, startIndex) => {
     for (const item of items) {
       assertNotAborted(progress.signal);
       records.push(remapParent(await importItem(item)));
     }
+    const isLastChunk = startIndex + items.length === mergedItems.length;
+    if (records.length < mergeSize && !isLastChunk) return;
     await mergeItemRecords(transaction, records, 'backup');
+    records = [];
   });
 }

@@ -1,12 +1,15 @@
-/** Bounds the records in memory, in one transaction and in one push. */
+/** Bounds the records in one push, and the transfers that the end of the process can waste. */
 export const BATCH_SIZE = 200;
 
 // A transfer is up to 3 sequential requests, so one at a time would leave the connection idle.
 const CONCURRENT_TRANSFER_COUNT = 4;
 
-export function splitIntoBatches<Value>(values: readonly Value[]): Value[][] {
-  return Array.from({ length: Math.ceil(values.length / BATCH_SIZE) }, (_value, index) =>
-    values.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+export function splitIntoBatches<Value>(
+  values: readonly Value[],
+  batchSize = BATCH_SIZE,
+): Value[][] {
+  return Array.from({ length: Math.ceil(values.length / batchSize) }, (_value, index) =>
+    values.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
 

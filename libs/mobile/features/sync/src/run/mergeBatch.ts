@@ -12,6 +12,7 @@ import {
   mergeItemRecords,
   type VersionChange,
 } from '@snipstow/feature-items';
+import { splitIntoBatches } from './batches';
 import {
   hasLocalImage,
   listLiveImagePaths,
@@ -122,7 +123,9 @@ export async function mergeBatch(
   let attempt = await runAttempt();
   while ('downloads' in attempt) {
     progress.addToTotal(attempt.downloads.length);
-    await runImageTransfers(run, attempt.downloads, downloadImages);
+    for (const downloads of splitIntoBatches(attempt.downloads)) {
+      await runImageTransfers(run, downloads, downloadImages);
+    }
     attempt = await runAttempt();
   }
   if (attempt.changes.length > 0) events.emit('itemsChanged', { source: 'remote' });

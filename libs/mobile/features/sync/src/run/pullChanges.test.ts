@@ -8,10 +8,21 @@ import {
 } from '@snipstow/database';
 import { expireFakeCursors, getFakeAccount, putFakeRecord } from '@snipstow/dev/fakeSyncStore';
 import { createRecord, IMAGE_BYTES, IMAGE_PATH } from '@snipstow/dev/sync/stores/storeDevice';
-import { createDevicePair, listCalledMethods, syncDevices } from '@snipstow/dev/sync/syncTesting';
-import { createTestServices, insertItem, type TestServices } from '@snipstow/dev/testing';
+import {
+  activateSync,
+  createDevicePair,
+  listCalledMethods,
+  syncDevices,
+} from '@snipstow/dev/sync/syncTesting';
+import {
+  createTestServices,
+  insertItem,
+  relaunchServices,
+  type TestServices,
+} from '@snipstow/dev/testing';
+import { fillArchive } from '@snipstow/dev/testing/items';
 import { listImagePaths } from '@snipstow/domain';
-import { markItemSeen } from '@snipstow/feature-items';
+import { deleteUnreferencedFiles, markItemSeen } from '@snipstow/feature-items';
 import { BATCH_SIZE } from './batches';
 import recordFormat1 from './fixtures/recordFormat1.json';
 
@@ -69,6 +80,63 @@ describe('rule 5', () => {
     await syncDevices(services);
 
     expect(await countActiveItems(services.database)).toBe(BATCH_SIZE + 1);
+  });
+});
+
+describe('a pull into a large archive', () => {
+  let services, account;
+
+  beforeEach(async () => {
+    ({ services, account } = await createDeviceWithCloudRecords(
+      createRecord({ id: 'a' }),
+      createRecord({ id: 'b' }),
+      createRecord({ id: 'c', photoPath: IMAGE_PATH }),
+    ));
+    account.files[IMAGE_PATH] = IMAGE_BYTES;
+    services.syncStore.setPageSize(1);
+    await fillArchive(services, 100);
+  });
+
+  async function failMerge() {
+    services.database.setStatementHook((sql) => {
+      if (sql.includes('INSERT INTO items')) throw new Error('injected failure');
+    });
+    await expect(syncDevices(services)).rejects.toThrow('injected failure');
+    services.database.setStatementHook(null);
+  }
+
+  it('merges several pages at once', async () => {
+    const handleChange = jest.fn();
+    services.events.on('itemsChanged', handleChange);
+
+    await syncDevices(services);
+
+    expect(handleChange).toHaveBeenCalledTimes(1);
+  });
+
+  it('pulls all of those pages again after a failed merge', async () => {
+    await failMerge();
+
+    await syncDevices(services);
+
+    expect(await countActiveItems(services.database)).toBe(103);
+  });
+
+  it('keeps the images of an unmerged record through a launch', async () => {
+    activateSync(services);
+    await failMerge();
+
+    await deleteUnreferencedFiles(relaunchServices(services));
+
+    expect(services.fileStore.listFilePaths('/data')).toEqual([`/data/${IMAGE_PATH}`]);
+  });
+
+  it('deletes the images of an unmerged record at a launch with sync off', async () => {
+    await failMerge();
+
+    await deleteUnreferencedFiles(relaunchServices(services));
+
+    expect(services.fileStore.listFilePaths('/data')).toEqual([]);
   });
 });
 
