@@ -7,10 +7,15 @@ import {
   startEngine,
   syncDevices,
 } from '@snipstow/dev/sync/syncTesting';
-import { insertItem, insertItemWithImages, type TestServices } from '@snipstow/dev/testing';
+import {
+  createTestServices,
+  insertItem,
+  insertItemWithImages,
+  type TestServices,
+} from '@snipstow/dev/testing';
 import { deleteItems, updateItem } from '@snipstow/feature-items';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import type { SyncEngine } from './createSyncEngine';
+import { createSyncEngine, type SyncEngine } from './createSyncEngine';
 
 const TRIGGERS: [string, (services: TestServices, engine: SyncEngine) => unknown][] = [
   ['a local change', (services) => insertItem(services)],
@@ -38,6 +43,16 @@ describe('scheduling', () => {
     const { services, getState } = await startEngine();
 
     expect(getState()).toMatchObject({ status: 'idle', lastSyncAt: services.clock.getTime() });
+  });
+
+  it('ignores "Sync now" until it listens, so that no run overlaps the file cleanup', async () => {
+    const services = await createTestServices();
+    activateSync(services);
+
+    createSyncEngine(services).requestSync();
+    await jest.advanceTimersByTimeAsync(millisecondsInDay);
+
+    expect(countRuns(services)).toBe(0);
   });
 
   it.each(TRIGGERS)('runs once after %s, and never polls', async (_title, fireTrigger) => {

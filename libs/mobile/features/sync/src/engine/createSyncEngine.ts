@@ -27,8 +27,9 @@ export function createSyncEngine(services: EngineServices): SyncEngine {
   const stateStore = createStore(() => INITIAL_SYNC_STATE);
   const scheduler = createRunScheduler((signal) => performRun(services, stateStore, signal));
 
+  /** The status is off while sync is inactive, and before `startListening`. */
   function requestRun(delayMs?: number): void {
-    if (isSyncActive(services)) scheduler.requestRun(delayMs);
+    if (stateStore.getState().status !== 'off') scheduler.requestRun(delayMs);
   }
 
   function stopSync(): Promise<void> {
