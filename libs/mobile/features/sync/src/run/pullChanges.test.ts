@@ -5,6 +5,7 @@ import {
   findItem,
   getSyncCursor,
   listSkippedRecords,
+  listUnmergedImagePaths,
 } from '@snipstow/database';
 import { expireFakeCursors, getFakeAccount, putFakeRecord } from '@snipstow/dev/fakeSyncStore';
 import { createRecord, IMAGE_BYTES, IMAGE_PATH } from '@snipstow/dev/sync/stores/storeDevice';
@@ -12,6 +13,7 @@ import {
   activateSync,
   createDevicePair,
   listCalledMethods,
+  runDuringNextCall,
   syncDevices,
 } from '@snipstow/dev/sync/syncTesting';
 import {
@@ -120,6 +122,35 @@ describe('a pull into a large archive', () => {
     await syncDevices(services);
 
     expect(await countActiveItems(services.database)).toBe(103);
+  });
+
+  it('merges the pages that arrived before a failed pull', async () => {
+    runDuringNextCall(services, 'pull', () =>
+      runDuringNextCall(services, 'pull', () => services.syncStore.setMode('offline')),
+    );
+
+    await expect(syncDevices(services)).rejects.toMatchObject({ code: 'offline' });
+
+    expect(await countActiveItems(services.database)).toBe(101);
+  });
+
+  it('records a batch of downloads before it starts the next', async () => {
+    for (let index = 0; index < BATCH_SIZE; index += 1) {
+      const record = createRecord({ id: `d${index}`, photoPath: `images/d${index}.jpg` });
+      putFakeRecord(account, record.id, record);
+      account.files[record.photoPath] = IMAGE_BYTES;
+    }
+    services.syncStore.setPageSize(2 * BATCH_SIZE);
+    const { getFile } = services.syncStore;
+    let pathsBeforeLastDownload;
+    services.syncStore.getFile = async (...parameters) => {
+      pathsBeforeLastDownload = await listUnmergedImagePaths(services.database);
+      return getFile(...parameters);
+    };
+
+    await syncDevices(services);
+
+    expect(pathsBeforeLastDownload).toHaveLength(BATCH_SIZE);
   });
 
   it('keeps the images of an unmerged record through a launch', async () => {

@@ -14,20 +14,8 @@ import { mergeBatch } from './mergeBatch';
 import { parsePulledRecords } from './parsePulledRecords';
 import { createProgressCounter, type ProgressCounter, type SyncRun } from './syncRun';
 
-/** Joins consecutive pages until they have `minRecordCount` records or none is left. */
-async function pullPages(
-  run: SyncRun,
-  since: string | null,
-  minRecordCount: number,
-): Promise<PullPage> {
-  let page = await callStore(run, (store, options) => store.pull(since, options));
-  while (page.hasMore && page.records.length < minRecordCount) {
-    const { cursor, records } = page;
-    const nextPage = await callStore(run, (store, options) => store.pull(cursor, options));
-    page = { ...nextPage, records: [...records, ...nextPage.records] };
-  }
-  return page;
-}
+// Every read of a screen waits for the transaction of a merge.
+const MAX_MERGE_SIZE = 2000;
 
 async function mergePage(
   run: SyncRun,
@@ -48,6 +36,28 @@ async function mergePage(
   }
 }
 
+/** Joins pages until they have `mergeSize` records or none is left, and merges them together. */
+async function pullAndMergePages(
+  run: SyncRun,
+  since: string | null,
+  mergeSize: number,
+  progress: ProgressCounter,
+): Promise<PullPage> {
+  let page = await callStore(run, (store, options) => store.pull(since, options));
+  try {
+    while (page.hasMore && page.records.length < mergeSize) {
+      const { cursor, records } = page;
+      const nextPage = await callStore(run, (store, options) => store.pull(cursor, options));
+      page = { ...nextPage, records: [...records, ...nextPage.records] };
+    }
+  } finally {
+    // Also after a failed pull, so that a run on an unreliable connection makes progress.
+    // The margin keeps a joined page that slightly exceeds `mergeSize` in one batch.
+    await mergePage(run, page, mergeSize + BATCH_SIZE, progress);
+  }
+  return page;
+}
+
 /** The cursor has passed these records, and their images may have reached the cloud since. */
 async function retryDeferredRecords(run: SyncRun, progress: ProgressCounter): Promise<void> {
   const { database } = run.services;
@@ -62,11 +72,9 @@ export async function pullChanges(run: SyncRun): Promise<void> {
   let cursor = await getSyncCursor(database);
   let hasMore = true;
   while (hasMore) {
-    const mergeSize = calculateMergeSize(await countActiveItems(database));
-    const page = await pullPages(run, cursor, mergeSize);
-    // The margin keeps a joined page that slightly exceeds `mergeSize` in one batch.
-    await mergePage(run, page, mergeSize + BATCH_SIZE, progress);
-    ({ cursor, hasMore } = page);
+    const itemCount = await countActiveItems(database);
+    const mergeSize = Math.min(calculateMergeSize(itemCount), MAX_MERGE_SIZE);
+    ({ cursor, hasMore } = await pullAndMergePages(run, cursor, mergeSize, progress));
   }
   await retryDeferredRecords(run, progress);
 }
