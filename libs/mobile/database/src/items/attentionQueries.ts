@@ -19,7 +19,8 @@ const CAN_EXCEED_ORDINARY_SCORE = `items.is_active = 1 AND (
   items.expiry_date IS NOT NULL OR ${IS_UNLABELED} OR items.repair_reason IS NOT NULL
 )`;
 
-const SELECT_ACTIVE_ROW_IDS = 'SELECT row_id FROM items WHERE is_active = 1';
+const SELECT_ACTIVE_ITEMS = `SELECT row_id, ${NEEDS_ATTENTION} AS needs_attention
+  FROM items WHERE is_active = 1`;
 
 /** Equals NEEDS_ATTENTION. A high threshold implies a condition that lets SQLite skip most items. */
 export function buildAttentionCondition({ attentionThreshold }: AttentionCriteria): string {
@@ -37,23 +38,23 @@ export function buildAttentionCountQuery({ attentionThreshold }: AttentionCriter
 }
 
 /**
- * Selects row ids, some repeatedly, among which are all repaired items and the `itemCount` highest
- * scores of at least `minScore`. Without expiry points, the longest unseen item has the highest
- * score of all items with its STATIC_POINTS.
+ * Selects `row_id` and `needs_attention` of items, some repeatedly, among which are all repaired
+ * items and the `itemCount` highest scores of at least `minScore`. Without expiry points, the
+ * longest unseen item has the highest score of all items with its STATIC_POINTS.
  */
 export function buildHighScoreQuery(itemCount: number, minScore = 0): string {
   const longestUnseenQueries = STATIC_POINT_VALUES.filter(
     (points) => points + MAX_UNSEEN_POINTS >= minScore,
   ).map(
     (points) => `SELECT * FROM (
-      ${SELECT_ACTIVE_ROW_IDS} AND ${STATIC_POINTS} = ${points}
+      ${SELECT_ACTIVE_ITEMS} AND ${STATIC_POINTS} = ${points}
       ORDER BY last_seen_at, row_id LIMIT ${itemCount}
     )`,
   );
   return [
-    `${SELECT_ACTIVE_ROW_IDS} AND unlikely(repair_reason IS NOT NULL)`,
-    `${SELECT_ACTIVE_ROW_IDS} AND ${IS_EXPIRED}`,
-    `${SELECT_ACTIVE_ROW_IDS} AND ${IS_EXPIRING_SOON}`,
+    `${SELECT_ACTIVE_ITEMS} AND unlikely(repair_reason IS NOT NULL)`,
+    `${SELECT_ACTIVE_ITEMS} AND ${IS_EXPIRED}`,
+    `${SELECT_ACTIVE_ITEMS} AND ${IS_EXPIRING_SOON}`,
     ...longestUnseenQueries,
   ].join(' UNION ALL ');
 }

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@snipstow/core';
 import type { ExpiryFilter, ItemSearch } from '@snipstow/domain';
 import { JSON_LIST, selectJsonArray, type SqlFragment } from '../sql';
 import { buildAttentionCondition, buildHighScoreQuery } from './attentionQueries';
-import { IS_EXPIRED, IS_EXPIRING_SOON, NEEDS_ATTENTION } from './attentionScore';
+import { IS_EXPIRED, IS_EXPIRING_SOON } from './attentionScore';
 
 // Sorting more matches costs more than reading the archive in order until a page is full.
 export const MAX_RARE_MATCH_COUNT = 1500;
@@ -19,7 +19,7 @@ interface Filter {
   condition: string;
   /** Selects the `row_id` of all matches, or more than MAX_RARE_MATCH_COUNT rows. */
   matchQuery: string;
-  /** Each of the two takes all of these. */
+  /** Bound to both `condition` and `matchQuery`. */
   parameters: string[];
 }
 
@@ -38,8 +38,7 @@ function createAttentionFilter(search: ItemSearch): Filter {
   const highScoreQuery = buildHighScoreQuery(MAX_RARE_MATCH_COUNT + 1, search.attentionThreshold);
   return {
     condition: buildAttentionCondition(search),
-    matchQuery: `SELECT row_id FROM (${highScoreQuery}) CROSS JOIN items USING (row_id)
-      WHERE ${NEEDS_ATTENTION}`,
+    matchQuery: `SELECT row_id FROM (${highScoreQuery}) WHERE needs_attention`,
     parameters: [],
   };
 }

@@ -13,6 +13,8 @@ interface Statement extends SqlFragment {
   sortClause: string;
 }
 
+const SELECT_TEXT_MATCHES = 'SELECT rowid AS row_id FROM item_search WHERE item_search MATCH ?';
+
 async function buildFilterStatement(
   executor: SqlExecutor,
   column: string,
@@ -32,17 +34,16 @@ async function buildTextStatement(
   column: string,
   search: ItemSearch,
 ): Promise<Statement> {
-  // Without the unary plus, SQLite would run the text search once for each row id of a filter.
-  const { sql, parameters } = await buildFilterCondition(executor, search, '+item_search.rowid');
-  const selectMatches = `SELECT ${column}
-    FROM item_search CROSS JOIN items ON items.row_id = item_search.rowid
-    WHERE ${sql} AND item_search MATCH ?`;
+  const condition = await buildFilterCondition(executor, search, 'text_matches.row_id');
   const anyMatch = `(${buildMatchExpression(search.text)})`;
   const nameMatch = `name_words : ${anyMatch}`;
+  // The limit keeps SQLite from copying the condition, and its subqueries, into both branches.
   return {
-    sql: `${selectMatches} UNION ALL ${selectMatches}`,
+    sql: `SELECT ${column}
+      FROM (${SELECT_TEXT_MATCHES} UNION ALL ${SELECT_TEXT_MATCHES} LIMIT -1) AS text_matches
+      CROSS JOIN items USING (row_id) WHERE ${condition.sql}`,
     sortClause: '',
-    parameters: [...parameters, nameMatch, ...parameters, `${anyMatch} NOT ${nameMatch}`],
+    parameters: [nameMatch, `${anyMatch} NOT ${nameMatch}`, ...condition.parameters],
   };
 }
 
@@ -77,7 +78,7 @@ export function listMatchingContainers(
   return selectPageOfItems(
     executor,
     `SELECT row_id FROM items WHERE is_active = 1 AND is_container = 1
-       AND +row_id IN (SELECT rowid FROM item_search WHERE item_search MATCH ?)
+       AND +row_id IN (${SELECT_TEXT_MATCHES})
      ${PICKER_SORT_CLAUSE}`,
     [buildMatchExpression(text)],
     page,
