@@ -6,17 +6,16 @@ import {
   type Timestamp,
 } from '@snipstow/domain';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
 import { MAX_SCORED_DAY_COUNT } from './attentionScore';
 
 const PARAMETER_PATTERN = /\?|:\w+/g;
 
 /** Returns midday of the last daylight saving change, and how far the clock moved forward. */
 function findLastClockChange(endOfToday: Timestamp): [changedAt: Timestamp, shiftMs: number] {
-  const currentOffset = new Date(endOfToday).getTimezoneOffset();
+  const today = new Date(endOfToday);
+  const currentOffset = today.getTimezoneOffset();
   for (let dayCount = 0; dayCount <= MAX_SCORED_DAY_COUNT; dayCount++) {
-    const dayStart = startOfDay(subDays(endOfToday, dayCount));
+    const dayStart = new Date(today.getFullYear(), today.getMonth(), today.getDate() - dayCount);
     const shiftMs = (dayStart.getTimezoneOffset() - currentOffset) * millisecondsInMinute;
     if (shiftMs !== 0) return [dayStart.getTime() + millisecondsInDay / 2, shiftMs];
   }

@@ -2,11 +2,12 @@ import type { SqlExecutor } from '@snipstow/core';
 import type { Item, PathSegment } from '@snipstow/domain';
 import { JSON_LIST, selectJsonArray } from '../sql';
 
-/** Maps each given item and each of its ancestors to the path that ends with that item. */
+/** Maps each given item to the path that ends with that item. */
 async function loadPathsById(
   executor: SqlExecutor,
   itemIds: readonly (string | null)[],
 ): Promise<Map<string | null, PathSegment[]>> {
+  const uniqueIds = [...new Set(itemIds)];
   const nodes = await selectJsonArray<PathSegment & { parentId: string | null }>(
     executor,
     `WITH RECURSIVE nodes (id, name, parent_id) AS (
@@ -16,7 +17,7 @@ async function loadPathsById(
        FROM nodes JOIN items ON items.id = nodes.parent_id
      )
      SELECT json_group_array(json_object('id', id, 'name', name, 'parentId', parent_id)) FROM nodes`,
-    [JSON.stringify([...new Set(itemIds)])],
+    [JSON.stringify(uniqueIds)],
   );
   const nodesById = new Map(nodes.map((node) => [node.id, node]));
 
@@ -28,7 +29,7 @@ async function loadPathsById(
     return path;
   }
 
-  return new Map(nodes.map(({ id }) => [id, buildPath(id)]));
+  return new Map(uniqueIds.map((id) => [id, buildPath(id)]));
 }
 
 /** Adds each item's path, with one query for the whole list. */
