@@ -1,12 +1,12 @@
 import type { AttentionCriteria } from '@snipstow/domain';
 import {
-  STATIC_POINT_VALUES,
-  STATIC_POINTS,
   IS_EXPIRED,
   IS_EXPIRING_SOON,
   IS_UNLABELED,
   MAX_UNSEEN_POINTS,
   NEEDS_ATTENTION,
+  STATIC_POINT_VALUES,
+  STATIC_POINTS,
 } from './attentionScore';
 
 // These fragments let SQLite skip items that cannot score high enough. They never change a result.
@@ -22,19 +22,22 @@ const CAN_EXCEED_ORDINARY_SCORE = `items.is_active = 1 AND (
 const SELECT_ACTIVE_ITEMS = `SELECT row_id, ${NEEDS_ATTENTION} AS needs_attention
   FROM items WHERE is_active = 1`;
 
+function exceedsOrdinaryScore({ attentionThreshold }: AttentionCriteria): boolean {
+  return attentionThreshold > MAX_ORDINARY_SCORE;
+}
+
 /** Equals NEEDS_ATTENTION. A high threshold implies a condition that lets SQLite skip most items. */
-export function buildAttentionCondition({ attentionThreshold }: AttentionCriteria): string {
-  return attentionThreshold > MAX_ORDINARY_SCORE
+export function buildAttentionCondition(criteria: AttentionCriteria): string {
+  return exceedsOrdinaryScore(criteria)
     ? `${CAN_EXCEED_ORDINARY_SCORE} AND ${NEEDS_ATTENTION}`
     : NEEDS_ATTENTION;
 }
 
 /** Counts the items that need attention from an index that holds every term of the score. */
-export function buildAttentionCountQuery({ attentionThreshold }: AttentionCriteria): string {
-  return attentionThreshold > MAX_ORDINARY_SCORE
-    ? `SELECT count(*) FROM items WHERE ${CAN_EXCEED_ORDINARY_SCORE} AND ${NEEDS_ATTENTION}`
-    : `SELECT count(*) FROM items INDEXED BY items_by_static_points
-       WHERE items.is_active = 1 AND ${NEEDS_ATTENTION}`;
+export function buildAttentionCountQuery(criteria: AttentionCriteria): string {
+  const indexClause = exceedsOrdinaryScore(criteria) ? '' : 'INDEXED BY items_by_static_points';
+  return `SELECT count(*) FROM items ${indexClause}
+    WHERE items.is_active = 1 AND ${buildAttentionCondition(criteria)}`;
 }
 
 /**

@@ -8,7 +8,7 @@ import { IMAGE_DIRECTORY } from '@snipstow/domain';
 
 export type FileServices = Pick<Services, 'fileStore' | 'logger'>;
 
-type CleanupServices = FileServices &
+type FileCleanupServices = FileServices &
   Pick<Services, 'database' | 'entitlementStore' | 'launchedAt' | 'settingsStore'>;
 
 /** Never rejects, so that a failed cleanup cannot replace the outcome of the operation before it. */
@@ -34,7 +34,7 @@ export function deleteImageFiles(
   return deletePaths(services, paths);
 }
 
-async function listUnreferencedPaths(services: CleanupServices): Promise<string[]> {
+async function listUnreferencedPaths(services: FileCleanupServices): Promise<string[]> {
   const { database, fileStore } = services;
   const directory = resolveImagePath(fileStore, IMAGE_DIRECTORY);
   const unreferencedNames = new Set(await fileStore.listNames(directory));
@@ -54,7 +54,7 @@ async function listUnreferencedPaths(services: CleanupServices): Promise<string[
 }
 
 /** Keeps files written since `launchedAt`, because their rows may not be committed yet. */
-export async function deleteUnreferencedFiles(services: CleanupServices): Promise<void> {
+export async function deleteUnreferencedFiles(services: FileCleanupServices): Promise<void> {
   for (const path of await listUnreferencedPaths(services)) {
     const modifiedAt = await services.fileStore.findModifiedAt(path);
     if (modifiedAt !== null && modifiedAt < services.launchedAt)

@@ -43,6 +43,8 @@ async function pullAndMergePages(
   mergeSize: number,
   progress: ProgressCounter,
 ): Promise<PullPage> {
+  // The margin keeps a joined page that slightly exceeds `mergeSize` in one batch.
+  const batchSize = mergeSize + BATCH_SIZE;
   let page = await callStore(run, (store, options) => store.pull(since, options));
   try {
     while (page.hasMore && page.records.length < mergeSize) {
@@ -52,8 +54,7 @@ async function pullAndMergePages(
     }
   } finally {
     // Also after a failed pull, so that a run on an unreliable connection makes progress.
-    // The margin keeps a joined page that slightly exceeds `mergeSize` in one batch.
-    await mergePage(run, page, mergeSize + BATCH_SIZE, progress);
+    await mergePage(run, page, batchSize, progress);
   }
   return page;
 }
