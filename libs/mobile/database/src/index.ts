@@ -1,6 +1,7 @@
 export * from './backup';
 export * from './capture';
 export * from './cleanup';
+export { listMatchingContainers } from './items/containerSearch';
 export * from './items/hierarchyQueries';
 export * from './items/itemImagePaths';
 export { attachPaths } from './items/itemPaths';

@@ -5,12 +5,24 @@ import { undoMoveBatch } from '@snipstow/feature-items';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listChildren } from './items/itemQueries';
+import { selectItems } from './items/itemRows';
+import { updateSearchIndex } from './items/itemWrites';
 import { listMoveBatches } from './moves/moveRepository';
 import { ALL_ROWS } from './page';
 
+async function readItemWords(database) {
+  const rows = await database.execute('SELECT * FROM item_words');
+  return rows.map((row) => ({
+    rowId: row.row_id,
+    nameWords: new Set(row.name_words.split(' ')),
+    otherWords: new Set(row.other_words.split(' ')),
+  }));
+}
+
 // Never edit a fixture: add a file that the release with that version wrote. Each holds
 // Closet › Box › Aspirin and Socks, where Socks has the tag Winter and was moved from Closet.
-describe.each([1])('a database of version %i', (version) => {
+// In version 2, Aspirin was renamed, so the search index also holds a deleted word.
+describe.each([1, 2])('a database of version %i', (version) => {
   let database;
 
   beforeEach(async () => {
@@ -23,7 +35,16 @@ describe.each([1])('a database of version %i', (version) => {
 
     const services = await createTestServices({ database });
 
-    expect(await readTables(services)).toEqual(expectedTables);
+    expect(await readTables(services)).toEqual(expect.objectContaining(expectedTables));
+  });
+
+  it('gets the words that saving its items would store', async () => {
+    await createTestServices({ database });
+    const migratedWords = await readItemWords(database);
+
+    await updateSearchIndex(database, await selectItems(database, 'FROM items'));
+
+    expect(migratedWords).toEqual(await readItemWords(database));
   });
 
   it('is searchable', async () => {

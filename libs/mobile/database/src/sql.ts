@@ -5,6 +5,27 @@ export interface SqlFragment {
   parameters: SqlValue[];
 }
 
+/** A template tag that joins fragments. A string is inserted as SQL, so it must not be user input. */
+export function buildSql(
+  literals: TemplateStringsArray,
+  ...parts: readonly (SqlFragment | string | number)[]
+): SqlFragment {
+  const fragments = parts.map((part) =>
+    typeof part === 'object' ? part : { sql: String(part), parameters: [] },
+  );
+  return {
+    sql: String.raw(literals, ...fragments.map((fragment) => fragment.sql)),
+    parameters: fragments.flatMap((fragment) => fragment.parameters),
+  };
+}
+
+export function joinSql(fragments: readonly SqlFragment[], separator: string): SqlFragment {
+  return {
+    sql: fragments.map((fragment) => fragment.sql).join(separator),
+    parameters: fragments.flatMap((fragment) => fragment.parameters),
+  };
+}
+
 /** Follows `IN` and takes a JSON array, so a list of any length is a single parameter. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 

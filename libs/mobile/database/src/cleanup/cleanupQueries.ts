@@ -44,7 +44,7 @@ export function listTopCleanupCandidates(
     bindCriteria(executor, criteria),
     `${SELECT_SCORED_ITEMS} FROM (
        SELECT row_id FROM items
-       WHERE row_id IN (SELECT row_id FROM (${buildHighScoreQuery(limit + excludedIds.length)}))
+       WHERE row_id IN (${buildHighScoreQuery(limit + excludedIds.length)})
          AND id NOT IN ${JSON_LIST} AND ${IS_CANDIDATE}
        ORDER BY repair_reason IS NULL, ${ATTENTION_SCORE} DESC, last_seen_at, row_id LIMIT ?
      ) CROSS JOIN items USING (row_id)`,

@@ -1,5 +1,6 @@
 import type { AttentionCriteria } from '@snipstow/domain';
 import {
+  buildUnseenBound,
   IS_EXPIRED,
   IS_EXPIRING_SOON,
   IS_UNLABELED,
@@ -19,8 +20,10 @@ const CAN_EXCEED_ORDINARY_SCORE = `items.is_active = 1 AND (
   items.expiry_date IS NOT NULL OR ${IS_UNLABELED} OR items.repair_reason IS NOT NULL
 )`;
 
-const SELECT_ACTIVE_ITEMS = `SELECT row_id, ${NEEDS_ATTENTION} AS needs_attention
-  FROM items WHERE is_active = 1`;
+const SELECT_ACTIVE_ITEMS = 'SELECT row_id FROM items WHERE is_active = 1';
+
+/** The repaired items and those with expiry points. Each condition is a range of one index. */
+const URGENT_CONDITIONS = ['unlikely(repair_reason IS NOT NULL)', IS_EXPIRED, IS_EXPIRING_SOON];
 
 function exceedsOrdinaryScore({ attentionThreshold }: AttentionCriteria): boolean {
   return attentionThreshold > MAX_ORDINARY_SCORE;
@@ -40,24 +43,33 @@ export function buildAttentionCountQuery(criteria: AttentionCriteria): string {
     WHERE items.is_active = 1 AND ${buildAttentionCondition(criteria)}`;
 }
 
-/**
- * Selects `row_id` and `needs_attention` of items, some repeatedly, among which are all repaired
- * items and the `itemCount` highest scores of at least `minScore`. Without expiry points, the
- * longest unseen item has the highest score of all items with its STATIC_POINTS.
- */
-export function buildHighScoreQuery(itemCount: number, minScore = 0): string {
-  const longestUnseenQueries = STATIC_POINT_VALUES.filter(
-    (points) => points + MAX_UNSEEN_POINTS >= minScore,
+/** Selects the `row_id` of each item that needs attention. */
+export function buildAttentionMatchQuery({ attentionThreshold }: AttentionCriteria): string {
+  const unseenConditions = STATIC_POINT_VALUES.filter(
+    (points) => points + MAX_UNSEEN_POINTS >= attentionThreshold,
   ).map(
+    (points) => `${STATIC_POINTS} = ${points}
+      AND ${buildUnseenBound(attentionThreshold - points)}`,
+  );
+  return [...URGENT_CONDITIONS, ...unseenConditions]
+    .map((condition) => `${SELECT_ACTIVE_ITEMS} AND ${condition} AND ${NEEDS_ATTENTION}`)
+    .join(' UNION ');
+}
+
+/**
+ * Selects the `row_id` of items, some repeatedly, among which are all repaired items and the
+ * `itemCount` highest scores. Without expiry points, the longest unseen item has the highest score
+ * of all items with its STATIC_POINTS.
+ */
+export function buildHighScoreQuery(itemCount: number): string {
+  const urgentQueries = URGENT_CONDITIONS.map(
+    (condition) => `${SELECT_ACTIVE_ITEMS} AND ${condition}`,
+  );
+  const longestUnseenQueries = STATIC_POINT_VALUES.map(
     (points) => `SELECT * FROM (
       ${SELECT_ACTIVE_ITEMS} AND ${STATIC_POINTS} = ${points}
       ORDER BY last_seen_at, row_id LIMIT ${itemCount}
     )`,
   );
-  return [
-    `${SELECT_ACTIVE_ITEMS} AND unlikely(repair_reason IS NOT NULL)`,
-    `${SELECT_ACTIVE_ITEMS} AND ${IS_EXPIRED}`,
-    `${SELECT_ACTIVE_ITEMS} AND ${IS_EXPIRING_SOON}`,
-    ...longestUnseenQueries,
-  ].join(' UNION ALL ');
+  return [...urgentQueries, ...longestUnseenQueries].join(' UNION ALL ');
 }

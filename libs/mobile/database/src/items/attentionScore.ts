@@ -30,6 +30,14 @@ const UNSEEN_POINTS = `CASE
   ELSE max(0, CAST(${UNSEEN_MS} / ${DAYS_PER_POINT * millisecondsInDay} AS INTEGER))
 END`;
 
+/** A range of `last_seen_at` that includes every item with at least `minPoints` unseen points. */
+export function buildUnseenBound(minPoints: number): string {
+  if (minPoints <= 0) return 'true';
+  // The day less covers a daylight saving change.
+  const dayCount = minPoints * DAYS_PER_POINT - 1;
+  return `items.last_seen_at <= :end_of_today - ${dayCount * millisecondsInDay}`;
+}
+
 export const IS_UNLABELED = "(items.name = '' AND items.tag_names = '[]')";
 
 /** The part of the score that does not depend on the date. */

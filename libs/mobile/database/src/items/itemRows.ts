@@ -1,7 +1,7 @@
 import type { SqlExecutor, SqlValue } from '@snipstow/core';
 import type { Item } from '@snipstow/domain';
 import type { Page } from '../page';
-import { selectJsonRows, toJsonBoolean } from '../sql';
+import { selectJsonRows, toJsonBoolean, type SqlFragment } from '../sql';
 
 /** The arguments of the `json_object` call that builds an `Item`. */
 export const ITEM_FIELDS = `
@@ -39,10 +39,9 @@ export function selectItems(
 /** `rowIdQuery` selects `row_id` in order. SQLite sorts and skips ids, and builds only the page. */
 export function selectPageOfItems(
   executor: SqlExecutor,
-  rowIdQuery: string,
-  parameters: readonly SqlValue[],
+  rowIdQuery: SqlFragment,
   { limit, offset }: Page,
 ): Promise<Item[]> {
-  const clauses = `FROM (${rowIdQuery} LIMIT ? OFFSET ?) CROSS JOIN items USING (row_id)`;
-  return selectItems(executor, clauses, [...parameters, limit, offset]);
+  const clauses = `FROM (${rowIdQuery.sql} LIMIT ? OFFSET ?) CROSS JOIN items USING (row_id)`;
+  return selectItems(executor, clauses, [...rowIdQuery.parameters, limit, offset]);
 }

@@ -118,7 +118,7 @@ export async function updateSearchIndex(
   records: readonly ItemRecord[],
 ): Promise<void> {
   await executor.execute(
-    `DELETE FROM item_search WHERE rowid IN (SELECT row_id FROM items WHERE id IN ${JSON_LIST})`,
+    `DELETE FROM item_words WHERE row_id IN (SELECT row_id FROM items WHERE id IN ${JSON_LIST})`,
     [JSON.stringify(records.map((record) => record.id))],
   );
   const documents = records.filter(isActiveItem).map((record) => ({
@@ -127,7 +127,7 @@ export async function updateSearchIndex(
     otherWords: listIndexedWords([...record.tagNames, record.note].join(' ')).join(' '),
   }));
   await executor.execute(
-    `INSERT INTO item_search (rowid, name_words, other_words)
+    `INSERT INTO item_words (row_id, name_words, other_words)
      SELECT items.row_id, value ->> 'nameWords', value ->> 'otherWords'
      FROM json_each(?) CROSS JOIN items ON items.id = value ->> 'id' ORDER BY items.row_id`,
     [JSON.stringify(documents)],

@@ -8,13 +8,13 @@ import { countItemsNeedingAttention, listTopCleanupCandidates } from '../cleanup
 import { selectValues } from '../sql';
 import { ATTENTION_SCORE, NEEDS_ATTENTION } from './attentionScore';
 import { bindCriteria } from './bindCriteria';
-import { MAX_RARE_MATCH_COUNT } from './itemFilters';
-import { listMatchingItemIds } from './itemSearch';
+import { listMatchingItemIds, listMatchingItems } from './itemSearch';
 
 // A query that skips items must return the same result as one that evaluates every item.
 
-const ITEM_COUNT = 4 * MAX_RARE_MATCH_COUNT;
-const THRESHOLDS = [0, 40, 41, 55, 56, 70, 71, 100];
+const ITEM_COUNT = 6000;
+const PAGE_SIZE = 60;
+const THRESHOLDS = [0, 15, 16, 31, 40, 41, 55, 56, 70, 71, 100];
 
 let services, records;
 
@@ -58,14 +58,28 @@ function listIdsByFullScan(attentionThreshold) {
   );
 }
 
-async function searchIds(text, filters, attentionThreshold = 60) {
-  const itemIds = await listMatchingItemIds(services.database, {
+function createSearch(text, filters, attentionThreshold = 60) {
+  return {
     ...createCriteria(attentionThreshold),
     text,
     filters: { ...NO_FILTERS, ...filters },
     sortOrder: 'name',
-  });
-  return itemIds.sort();
+  };
+}
+
+async function searchIds(text, filters, attentionThreshold) {
+  const search = createSearch(text, filters, attentionThreshold);
+  return (await listMatchingItemIds(services.database, search)).sort();
+}
+
+/** A search can scan for its first pages and sort for the later ones. */
+async function listIdsOfAllPages(search) {
+  const itemIds = [];
+  for (let offset = 0; offset === itemIds.length; offset += PAGE_SIZE) {
+    const items = await listMatchingItems(services.database, search, { offset, limit: PAGE_SIZE });
+    itemIds.push(...items.map((item) => item.id));
+  }
+  return itemIds;
 }
 
 it.each(THRESHOLDS)('filters by the attention threshold %i', async (threshold) => {
@@ -102,3 +116,28 @@ it.each([
 
   expect(await searchIds(text, { tagIds: [tagId], containersOnly: true })).toEqual(expectedIds);
 });
+
+it.each(['rare', 'common'])('pages through a %s tag in name order', async (tagId) => {
+  const taggedRecords = records.filter(({ tagNames }) => tagNames.includes(tagId));
+  const expectedIds = ['Cable', 'Lamp', '']
+    .flatMap((name) => taggedRecords.filter((record) => record.name === name))
+    .map(({ id }) => id);
+
+  expect(await listIdsOfAllPages(createSearch('', { tagIds: [tagId] }))).toEqual(expectedIds);
+});
+
+it.each([40, 50, 60])(
+  'pages through a text at the threshold %i, name matches first',
+  async (threshold) => {
+    const attentionIds = new Set(await listIdsByFullScan(threshold));
+    const nameMatches = records.filter(({ name }) => name === 'Cable');
+    const tagMatches = records.filter(({ tagNames }) => tagNames.includes('common'));
+    const expectedIds = [...new Set([...nameMatches, ...tagMatches])]
+      .map(({ id }) => id)
+      .filter((id) => attentionIds.has(id));
+
+    const itemIds = await listIdsOfAllPages(createSearch('c', { needsAttention: true }, threshold));
+
+    expect(itemIds).toEqual(expectedIds);
+  },
+);

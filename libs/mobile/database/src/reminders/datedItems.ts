@@ -61,8 +61,7 @@ export function listDatedItems(
   );
   return selectPageOfItems(
     bindCriteria(executor, criteria),
-    rowIdQueries.join(' UNION ALL '),
-    [],
+    { sql: rowIdQueries.join(' UNION ALL '), parameters: [] },
     page,
   );
 }

@@ -86,6 +86,24 @@ it('reads only an index for an attention filter that matches thousands of items'
   expect(plan).toContain('SCAN items USING COVERING INDEX attention_candidates_by_name');
 });
 
+describe('a text with a tag filter', () => {
+  beforeEach(() => insertManyItems(services, { ...box, tagNames: ['stock'] }, 2000));
+
+  it('starts from the tag if the text has thousands of matches', async () => {
+    const plan = await explainStatements(() =>
+      searchNames(services, 'item', { tagIds: ['winter'] }),
+    );
+
+    expect(plan).not.toContain('item_search');
+  });
+
+  it('starts from the text if the tag has thousands of items', async () => {
+    const plan = await explainStatements(() => searchNames(services, 'box', { tagIds: ['stock'] }));
+
+    expect(plan).toContain('item_search');
+  });
+});
+
 it('reads only an index to select all children', async () => {
   const plan = await explainStatements(() => listChildIds(services.database, closet.id));
 

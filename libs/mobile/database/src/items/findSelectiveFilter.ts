@@ -1,0 +1,59 @@
+import type { SqlExecutor } from '@snipstow/core';
+import { buildSql, joinSql, selectJsonArray, type SqlFragment } from '../sql';
+import type { Filter } from './itemFilters';
+
+// A prime, so that the sample does not follow a pattern such as one box per ten items.
+const SAMPLE_INTERVAL = 199;
+
+type SampledItem = [matchesText: 0 | 1, matchesFilters: (0 | 1 | null)[]];
+
+function sampleItems(
+  executor: SqlExecutor,
+  filters: readonly Filter[],
+  textCondition: SqlFragment | null,
+): Promise<SampledItem[]> {
+  const conditions = filters.map((filter) => filter.condition);
+  const { sql, parameters } = buildSql`
+    WITH RECURSIVE sample (row_id) AS (
+      SELECT ${SAMPLE_INTERVAL}
+      UNION ALL
+      SELECT row_id + ${SAMPLE_INTERVAL} FROM sample WHERE row_id < (SELECT max(row_id) FROM items)
+    )
+    SELECT json_group_array(
+      json_array(${textCondition ?? 'true'}, json_array(${joinSql(conditions, ', ')}))
+    )
+    FROM sample CROSS JOIN items USING (row_id) LEFT JOIN item_words USING (row_id)
+    WHERE items.is_active = 1`;
+  return selectJsonArray(executor, sql, parameters);
+}
+
+/**
+ * Returns the filter with the fewest matches, if sorting those costs less than a scan in result
+ * order for `resultCount` results. The counts are estimates, which affect only the speed.
+ */
+export async function findSelectiveFilter(
+  executor: SqlExecutor,
+  filters: readonly Filter[],
+  textCondition: SqlFragment | null,
+  resultCount: number,
+): Promise<Filter | undefined> {
+  if (filters.length === 0) return undefined;
+  const sample = await sampleItems(executor, filters, textCondition);
+
+  function estimateCount(predicate: (item: SampledItem) => unknown): number {
+    return sample.filter(predicate).length * SAMPLE_INTERVAL;
+  }
+
+  const textMatchCount = estimateCount(([matchesText]) => matchesText);
+  const combinedMatchCount = estimateCount(([, matchesFilters]) => matchesFilters.every(Boolean));
+  const filterMatchCounts = filters.map((_filter, index) =>
+    estimateCount(([, matchesFilters]) => matchesFilters[index]),
+  );
+
+  const scannedFraction = combinedMatchCount > resultCount ? resultCount / combinedMatchCount : 1;
+  const scanCost = Math.min(textMatchCount, scannedFraction * sample.length * SAMPLE_INTERVAL);
+  const minMatchCount = Math.min(...filterMatchCounts);
+  // Each match of the filter is tested, and each that passes the other filters is also sorted.
+  const sortCost = minMatchCount + combinedMatchCount;
+  return sortCost <= scanCost ? filters[filterMatchCounts.indexOf(minMatchCount)] : undefined;
+}
