@@ -9,6 +9,7 @@ export * from './items/itemQueries';
 export * from './items/itemSearch';
 export * from './items/itemWrites';
 export * from './items/subtreeSizes';
+export * from './items/updateItemRows';
 export { migrateDatabase } from './migrateDatabase';
 export * from './moves/moveRepository';
 export * from './page';

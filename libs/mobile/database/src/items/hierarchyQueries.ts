@@ -1,10 +1,19 @@
 import type { SqlExecutor } from '@snipstow/core';
 import type { HierarchyNode, Item, ItemRecord, Placement } from '@snipstow/domain';
-import { JSON_LIST, selectJsonArray, selectNumber, toJsonBoolean } from '../sql';
+import { JSON_LIST, selectJsonArray, selectNumber } from '../sql';
 import { selectItems } from './itemRows';
 import { attachPaths } from './itemPaths';
 
 export type PlacedNode = HierarchyNode & Placement;
+
+type NodeRow = [
+  id: string,
+  parentId: string | null,
+  isActive: number,
+  isContainer: number,
+  effectiveParentId: string | null,
+  repairReason: Placement['repairReason'],
+];
 
 /** The given items that share a parent. `itemCount` includes their descendants. */
 interface SiblingGroup {
@@ -64,30 +73,38 @@ export async function countSubtreeItems(
  * Returns every stored node whose placement can depend on `records`, and every node that those
  * placements depend on: the descendants, and the ancestors of both the stored and the new parents.
  */
-export function listRelatedNodes(
+export async function listRelatedNodes(
   executor: SqlExecutor,
   records: readonly ItemRecord[],
 ): Promise<PlacedNode[]> {
   const itemIds = records.map((record) => record.id);
   const newParentIds = new Set(records.map((record) => record.parentId));
-  return selectJsonArray(
+  // A move relates thousands of nodes, for which arrays and row ids cost less than objects and ids.
+  const rows = await selectJsonArray<NodeRow>(
     executor,
     `WITH RECURSIVE
        descendants (id) AS (
          SELECT value FROM json_each(?)
          UNION SELECT items.id FROM descendants JOIN items ON items.parent_id = descendants.id
        ),
-       related (id) AS (
-         SELECT id FROM descendants
-         UNION SELECT value FROM json_each(?)
-         UNION SELECT items.parent_id FROM related JOIN items USING (id)
+       related (row_id) AS (
+         SELECT row_id FROM descendants CROSS JOIN items USING (id)
+         UNION SELECT row_id FROM items WHERE id IN ${JSON_LIST}
+         UNION SELECT parent.row_id FROM related JOIN items USING (row_id)
+           JOIN items AS parent ON parent.id = items.parent_id
        )
-     SELECT json_group_array(json_object(
-       'id', id, 'parentId', parent_id,
-       'isActive', ${toJsonBoolean('is_active')}, 'isContainer', ${toJsonBoolean('is_container')},
-       'effectiveParentId', effective_parent_id, 'repairReason', repair_reason
-     ))
-     FROM related CROSS JOIN items USING (id)`,
+     SELECT json_group_array(
+       json_array(id, parent_id, is_active, is_container, effective_parent_id, repair_reason)
+     )
+     FROM related CROSS JOIN items USING (row_id)`,
     [JSON.stringify(itemIds), JSON.stringify([...newParentIds])],
   );
+  return rows.map(([id, parentId, isActive, isContainer, effectiveParentId, repairReason]) => ({
+    id,
+    parentId,
+    isActive: isActive === 1,
+    isContainer: isContainer === 1,
+    effectiveParentId,
+    repairReason,
+  }));
 }

@@ -14,11 +14,11 @@ export interface StoredMoveBatch extends MoveBatch {
   thumbPath: string | null;
 }
 
-/** Also deletes the batches beyond MAX_MOVE_BATCH_COUNT. */
+/** `items` were read before the move. Also deletes the batches beyond MAX_MOVE_BATCH_COUNT. */
 export async function insertMoveBatch(
   executor: SqlExecutor,
   batch: MoveBatch,
-  entries: readonly MoveEntry[],
+  items: readonly Item[],
 ): Promise<void> {
   await executor.execute(
     'INSERT INTO move_batches (id, created_at, destination_id, item_count) VALUES (?, ?, ?, ?)',
@@ -26,9 +26,13 @@ export async function insertMoveBatch(
   );
   await executor.execute(
     `INSERT INTO move_entries (batch_id, item_row_id, from_parent_id, to_parent_id)
-     SELECT ?, items.row_id, value ->> 'fromParentId', value ->> 'toParentId'
-     FROM json_each(?) CROSS JOIN items ON items.id = value ->> 'itemId'`,
-    [batch.id, JSON.stringify(entries)],
+     SELECT ?, items.row_id, value ->> 1, ?
+     FROM json_each(?) CROSS JOIN items ON items.id = value ->> 0 ORDER BY items.row_id`,
+    [
+      batch.id,
+      batch.destinationId,
+      JSON.stringify(items.map((item) => [item.id, item.effectiveParentId])),
+    ],
   );
   await executor.execute(
     `DELETE FROM move_batches

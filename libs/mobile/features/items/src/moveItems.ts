@@ -53,20 +53,14 @@ export async function moveItemsInTransaction(
     .map((item) => ({ item, changes: { parentId: destinationId } }));
   await saveItemEdits(services, transaction, edits);
 
-  const entries = items
-    .filter((item) => item.effectiveParentId !== destinationId)
-    .map((item) => ({
-      itemId: item.id,
-      fromParentId: item.effectiveParentId,
-      toParentId: destinationId,
-    }));
+  const relocatedItems = items.filter((item) => item.effectiveParentId !== destinationId);
   const batch: MoveBatch = {
     id: services.idGenerator.generateId(),
     createdAt: services.clock.getTime(),
     destinationId,
-    itemCount: entries.length,
+    itemCount: relocatedItems.length,
   };
-  if (entries.length > 0) await insertMoveBatch(transaction, batch, entries);
+  if (relocatedItems.length > 0) await insertMoveBatch(transaction, batch, relocatedItems);
   return batch;
 }
 

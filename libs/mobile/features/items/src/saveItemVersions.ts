@@ -2,7 +2,6 @@ import type { SqlExecutor } from '@snipstow/core';
 import {
   insertItemRows,
   updateItemRows,
-  updatePlacements,
   updateSearchIndex,
   updateSubtreeSizes,
   updateTagIndex,
@@ -17,7 +16,7 @@ export interface VersionChange {
 }
 
 function getIndexedFields(record: ItemRecord): unknown[] {
-  return [isActiveItem(record), record.name, record.note, record.tagNames];
+  return [isActiveItem(record), record.name, record.note, JSON.stringify(record.tagNames)];
 }
 
 function getHierarchyFields(record: ItemRecord): unknown[] {
@@ -29,11 +28,11 @@ function selectRecordsWithChanged(
   changes: readonly VersionChange[],
 ): ItemRecord[] {
   return changes
-    .filter(
-      ({ previous, next }) =>
-        previous === undefined ||
-        JSON.stringify(getFields(previous)) !== JSON.stringify(getFields(next)),
-    )
+    .filter(({ previous, next }) => {
+      if (previous === undefined) return true;
+      const previousFields = getFields(previous);
+      return getFields(next).some((field, index) => field !== previousFields[index]);
+    })
     .map((change) => change.next);
 }
 
@@ -53,8 +52,7 @@ export async function saveItemVersions(
   );
   const updates = changes.flatMap(({ previous, next }) => (previous ? { previous, next } : []));
   if (newRecords.length > 0) await insertItemRows(transaction, newRecords, options);
-  await updateItemRows(transaction, updates, options);
-  await updatePlacements(transaction, relocations);
+  await updateItemRows(transaction, updates, relocations, options);
   await updateSubtreeSizes(transaction, childCountChanges);
 
   const reindexedRecords = selectRecordsWithChanged(getIndexedFields, changes);
