@@ -26,6 +26,11 @@ export function joinSql(fragments: readonly SqlFragment[], separator: string): S
   };
 }
 
+/** Each query reads one column in index order. ORDER BY with LIMIT makes SQLite merge them. */
+export function buildIntersection(queries: readonly SqlFragment[]): SqlFragment {
+  return buildSql`${joinSql(queries, ' INTERSECT ')} ORDER BY 1 LIMIT -1`;
+}
+
 /** Follows `IN` and takes a JSON array, so a list of any length is a single parameter. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 

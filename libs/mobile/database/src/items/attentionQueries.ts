@@ -1,6 +1,7 @@
 import type { AttentionCriteria } from '@snipstow/domain';
 import {
   buildUnseenBound,
+  EXPIRY_POINTS,
   IS_EXPIRED,
   IS_EXPIRING_SOON,
   IS_UNLABELED,
@@ -21,9 +22,10 @@ const CAN_EXCEED_ORDINARY_SCORE = `items.is_active = 1 AND (
 )`;
 
 const SELECT_ACTIVE_ITEMS = 'SELECT row_id FROM items WHERE is_active = 1';
+const SELECT_REPAIRED_ITEMS = `${SELECT_ACTIVE_ITEMS} AND unlikely(repair_reason IS NOT NULL)`;
 
-/** The repaired items and those with expiry points. Each condition is a range of one index. */
-const URGENT_CONDITIONS = ['unlikely(repair_reason IS NOT NULL)', IS_EXPIRED, IS_EXPIRING_SOON];
+/** The items with expiry points, as ranges of the expiry index. */
+const EXPIRY_RANGES = [IS_EXPIRED, IS_EXPIRING_SOON];
 
 function exceedsOrdinaryScore({ attentionThreshold }: AttentionCriteria): boolean {
   return attentionThreshold > MAX_ORDINARY_SCORE;
@@ -43,17 +45,19 @@ export function buildAttentionCountQuery(criteria: AttentionCriteria): string {
     WHERE items.is_active = 1 AND ${buildAttentionCondition(criteria)}`;
 }
 
-/** Selects the `row_id` of each item that needs attention. */
+/** Selects the `row_id` of each item that needs attention, from ranges that exclude each other. */
 export function buildAttentionMatchQuery({ attentionThreshold }: AttentionCriteria): string {
-  const unseenConditions = STATIC_POINT_VALUES.filter(
+  const unseenRanges = STATIC_POINT_VALUES.filter(
     (points) => points + MAX_UNSEEN_POINTS >= attentionThreshold,
   ).map(
-    (points) => `${STATIC_POINTS} = ${points}
+    (points) => `${EXPIRY_POINTS} = 0 AND ${STATIC_POINTS} = ${points}
       AND ${buildUnseenBound(attentionThreshold - points)}`,
   );
-  return [...URGENT_CONDITIONS, ...unseenConditions]
-    .map((condition) => `${SELECT_ACTIVE_ITEMS} AND ${condition} AND ${NEEDS_ATTENTION}`)
-    .join(' UNION ');
+  const scoreQueries = [...EXPIRY_RANGES, ...unseenRanges].map(
+    (range) =>
+      `${SELECT_ACTIVE_ITEMS} AND ${range} AND repair_reason IS NULL AND ${NEEDS_ATTENTION}`,
+  );
+  return [SELECT_REPAIRED_ITEMS, ...scoreQueries].join(' UNION ALL ');
 }
 
 /**
@@ -62,14 +66,12 @@ export function buildAttentionMatchQuery({ attentionThreshold }: AttentionCriter
  * of all items with its STATIC_POINTS.
  */
 export function buildHighScoreQuery(itemCount: number): string {
-  const urgentQueries = URGENT_CONDITIONS.map(
-    (condition) => `${SELECT_ACTIVE_ITEMS} AND ${condition}`,
-  );
+  const expiryQueries = EXPIRY_RANGES.map((range) => `${SELECT_ACTIVE_ITEMS} AND ${range}`);
   const longestUnseenQueries = STATIC_POINT_VALUES.map(
     (points) => `SELECT * FROM (
       ${SELECT_ACTIVE_ITEMS} AND ${STATIC_POINTS} = ${points}
       ORDER BY last_seen_at, row_id LIMIT ${itemCount}
     )`,
   );
-  return [...urgentQueries, ...longestUnseenQueries].join(' UNION ALL ');
+  return [SELECT_REPAIRED_ITEMS, ...expiryQueries, ...longestUnseenQueries].join(' UNION ALL ');
 }

@@ -47,7 +47,7 @@ export const STATIC_POINTS = `(
 
 export const STATIC_POINT_VALUES = [30, 15, 0];
 
-const EXPIRY_POINTS = `CASE
+export const EXPIRY_POINTS = `CASE
   WHEN items.expiry_date IS NULL THEN 0
   WHEN ${IS_EXPIRED} THEN 30
   WHEN ${IS_EXPIRING_SOON} THEN 15

@@ -13,17 +13,17 @@ function sampleItems(
   textCondition: SqlFragment | null,
 ): Promise<SampledItem[]> {
   const conditions = filters.map((filter) => filter.condition);
+  const matchesText = textCondition
+    ? buildSql`(SELECT ${textCondition} FROM item_words WHERE row_id = items.row_id)`
+    : 'true';
   const { sql, parameters } = buildSql`
     WITH RECURSIVE sample (row_id) AS (
       SELECT ${SAMPLE_INTERVAL}
       UNION ALL
       SELECT row_id + ${SAMPLE_INTERVAL} FROM sample WHERE row_id < (SELECT max(row_id) FROM items)
     )
-    SELECT json_group_array(
-      json_array(${textCondition ?? 'true'}, json_array(${joinSql(conditions, ', ')}))
-    )
-    FROM sample CROSS JOIN items USING (row_id) LEFT JOIN item_words USING (row_id)
-    WHERE items.is_active = 1`;
+    SELECT json_group_array(json_array(${matchesText}, json_array(${joinSql(conditions, ', ')})))
+    FROM sample CROSS JOIN items USING (row_id) WHERE items.is_active = 1`;
   return selectJsonArray(executor, sql, parameters);
 }
 

@@ -1,5 +1,5 @@
 import type { ExpiryFilter, ItemSearch } from '@snipstow/domain';
-import { buildSql, type SqlFragment } from '../sql';
+import { buildIntersection, buildSql, joinSql, type SqlFragment } from '../sql';
 import { buildAttentionCondition, buildAttentionMatchQuery } from './attentionQueries';
 import { IS_EXPIRED, IS_EXPIRING_SOON } from './attentionScore';
 
@@ -26,17 +26,19 @@ function createColumnFilter(sql: string): Filter {
   return { condition, scanCondition: condition, matchQuery };
 }
 
-function createTagFilter(tagId: string): Filter {
-  const matchQuery = {
-    sql: 'SELECT item_row_id AS row_id FROM item_tags WHERE tag_id = ?',
+/** Matches the items that have all of `tagIds`. */
+function createTagFilter(tagIds: readonly string[]): Filter {
+  const tagQueries = tagIds.map((tagId) => ({
+    sql: 'SELECT item_row_id FROM item_tags WHERE tag_id = ?',
     parameters: [tagId],
-  };
+  }));
+  const conditions = tagQueries.map(
+    (query) => buildSql`EXISTS (${query} AND item_row_id = row_id)`,
+  );
+  const matchQuery = buildSql`SELECT item_row_id AS row_id FROM (${buildIntersection(tagQueries)})`;
   return {
-    condition: {
-      sql: 'EXISTS (SELECT 1 FROM item_tags WHERE tag_id = ? AND item_row_id = row_id)',
-      parameters: [tagId],
-    },
-    // The unary plus keeps SQLite from starting at the tag's items, which it would have to sort.
+    condition: joinSql(conditions, ' AND '),
+    // The unary plus keeps SQLite from starting at the tags' items, which it would have to sort.
     scanCondition: buildSql`+row_id IN (${matchQuery})`,
     matchQuery,
   };
@@ -51,7 +53,8 @@ function createAttentionFilter(search: ItemSearch): Filter {
 
 export function listFilters(search: ItemSearch): Filter[] {
   const { tagIds, expiry, containersOnly, needsAttention } = search.filters;
-  const filters = tagIds.map(createTagFilter);
+  const filters: Filter[] = [];
+  if (tagIds.length > 0) filters.push(createTagFilter(tagIds));
   if (expiry !== null) filters.push(createColumnFilter(EXPIRY_CONDITIONS[expiry]));
   if (containersOnly) filters.push(createColumnFilter('items.is_container = 1'));
   if (needsAttention) filters.push(createAttentionFilter(search));
