@@ -2,14 +2,20 @@ import type { SqlExecutor } from '@snipstow/core';
 import { MAX_MOVE_BATCH_COUNT, type Item, type MoveBatch, type MoveEntry } from '@snipstow/domain';
 import { selectItems } from '../items/itemRows';
 import type { Page } from '../page';
+import { buildIntersection, buildSql, type SqlFragment } from '../sql';
 
 const RECENT_DESTINATION_COUNT = 6;
 const RECENT_ITEM_COUNT = 20;
+
+// With more children, reading them all costs more than looking up each entry.
+const MAX_MERGED_CHILDREN_PER_ENTRY = 4;
 
 export interface StoredMoveBatch extends MoveBatch {
   isUndone: boolean;
   /** Null for the top level and for a deleted container. */
   destinationName: string | null;
+  /** Null for the top level. */
+  destinationChildCount: number | null;
   /** The thumbnail of one moved item. */
   thumbPath: string | null;
 }
@@ -46,6 +52,7 @@ export async function listMoveBatches(executor: SqlExecutor): Promise<StoredMove
   const rows = await executor.execute<Omit<StoredMoveBatch, 'isUndone'> & { isUndone: number }>(
     `SELECT batch.id, batch.created_at AS createdAt, batch.destination_id AS destinationId,
        batch.item_count AS itemCount, batch.undone AS isUndone, destination.name AS destinationName,
+       (SELECT child_count FROM items WHERE id = batch.destination_id) AS destinationChildCount,
        (SELECT items.thumb_path FROM move_entries CROSS JOIN items ON items.row_id = item_row_id
         WHERE batch_id = batch.id AND items.thumb_path IS NOT NULL AND items.deleted_at IS NULL
         LIMIT 1) AS thumbPath
@@ -57,20 +64,36 @@ export async function listMoveBatches(executor: SqlExecutor): Promise<StoredMove
   return rows.map((row) => ({ ...row, isUndone: row.isUndone === 1 }));
 }
 
+/** Selects, from indexes alone, the `row_id` of the entries whose parent is still the destination. */
+function buildUnmovedItemQuery(batch: StoredMoveBatch): SqlFragment {
+  const entryQuery = {
+    sql: 'SELECT item_row_id AS row_id FROM move_entries WHERE batch_id = ?',
+    parameters: [batch.id],
+  };
+  const childQuery = {
+    sql: 'SELECT row_id FROM items INDEXED BY items_by_parent_id WHERE parent_id IS ?',
+    parameters: [batch.destinationId],
+  };
+  const childCount = batch.destinationChildCount ?? Infinity;
+  return childCount <= MAX_MERGED_CHILDREN_PER_ENTRY * batch.itemCount
+    ? buildIntersection([entryQuery, childQuery])
+    : buildSql`SELECT row_id FROM (${entryQuery}) CROSS JOIN (${childQuery}) USING (row_id)`;
+}
+
 /** Returns the entries whose item is active and still where the batch put it. */
 export function listEntriesAtDestination(
   executor: SqlExecutor,
-  batchId: string,
+  batch: StoredMoveBatch,
   page: Page,
 ): Promise<MoveEntry[]> {
-  // The index rejects an item that has moved on without reading its row.
+  const unmovedItems = buildUnmovedItemQuery(batch);
   return executor.execute(
     `SELECT items.id AS itemId, from_parent_id AS fromParentId, to_parent_id AS toParentId
-     FROM move_entries CROSS JOIN items INDEXED BY items_by_parent_id
-       ON items.parent_id IS to_parent_id AND items.row_id = item_row_id
-     WHERE batch_id = ? AND items.is_active = 1 AND items.effective_parent_id IS to_parent_id
+     FROM (${unmovedItems.sql}) CROSS JOIN items USING (row_id)
+     CROSS JOIN move_entries ON batch_id = ? AND item_row_id = row_id
+     WHERE items.is_active = 1 AND items.effective_parent_id IS to_parent_id
      LIMIT ? OFFSET ?`,
-    [batchId, page.limit, page.offset],
+    [...unmovedItems.parameters, batch.id, page.limit, page.offset],
   );
 }
 

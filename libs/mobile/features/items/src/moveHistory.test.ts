@@ -1,4 +1,9 @@
-import { createLevelNames, insertNestedItems, listChildNames } from '@snipstow/dev/testing/items';
+import {
+  createLevelNames,
+  insertManyItems,
+  insertNestedItems,
+  listChildNames,
+} from '@snipstow/dev/testing/items';
 import { createTestServices, insertItem } from '@snipstow/dev/testing';
 import { listMoveHistory, undoMoveBatch } from './moveHistory';
 import { moveItems } from './moveItems';
@@ -48,6 +53,13 @@ describe('undoMoveBatch', () => {
     expect(await undoMoveBatch(services, batch.id)).toEqual({ restoredCount: 1, totalCount: 2 });
   });
 
+  it('skips a moved item when the destination has far more children than the batch', async () => {
+    await insertManyItems(services, shelf, 100);
+    await moveItems(services, [socks.id], null);
+
+    expect(await undoMoveBatch(services, batch.id)).toEqual({ restoredCount: 1, totalCount: 2 });
+  });
+
   it('rejects a batch that is already undone', async () => {
     await undoMoveBatch(services, batch.id);
 
@@ -67,6 +79,20 @@ describe('listMoveHistory', () => {
     await changeArchive();
 
     expect(await listMoveHistory(services.database)).toMatchObject([{ undoState }]);
+  });
+
+  it('reports the undo state of each batch that moved the same item', async () => {
+    await moveItems(services, [socks.id], bag.id);
+    await moveItems(services, [socks.id], shelf.id);
+    await deleteItems(services, [bag.id], 'includeChildren');
+
+    const history = await listMoveHistory(services.database);
+
+    expect(history.map(({ undoState }) => undoState)).toEqual([
+      'sourcesUnavailable',
+      'itemsUnavailable',
+      'available',
+    ]);
   });
 
   it('keeps the last 20 batches, newest first', async () => {

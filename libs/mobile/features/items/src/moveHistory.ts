@@ -7,9 +7,9 @@ import {
   type Page,
   type StoredMoveBatch,
 } from '@snipstow/database';
-import { CodedError } from '@snipstow/domain';
+import { CodedError, type MoveEntry } from '@snipstow/domain';
 import { runItemTransaction, type ItemServices } from './itemTransaction';
-import { listRevertingEdits, revertMoveEntries } from './revertMoveEntries';
+import { listRevertibleEntries, revertMoveEntries } from './revertMoveEntries';
 
 const FIRST_ROW: Page = { offset: 0, limit: 1 };
 
@@ -24,22 +24,39 @@ export interface UndoResult {
   totalCount: number;
 }
 
-async function getUndoState(executor: SqlExecutor, batch: StoredMoveBatch): Promise<UndoState> {
-  if (batch.isUndone) return 'undone';
-  // The first entry is usually restorable, which avoids loading a batch of thousands.
-  for (const page of [FIRST_ROW, ALL_ROWS]) {
-    const entries = await listEntriesAtDestination(executor, batch.id, page);
-    if (entries.length === 0) return 'itemsUnavailable';
-    if ((await listRevertingEdits(executor, entries)).length > 0) return 'available';
+/** Omits the batches that are undone or have no item left at their destination. */
+async function loadFirstEntriesByBatchId(
+  executor: SqlExecutor,
+  batches: readonly StoredMoveBatch[],
+): Promise<Map<string, MoveEntry>> {
+  const entriesByBatchId = new Map<string, MoveEntry>();
+  for (const batch of batches.filter(({ isUndone }) => !isUndone)) {
+    const [entry] = await listEntriesAtDestination(executor, batch, FIRST_ROW);
+    if (entry !== undefined) entriesByBatchId.set(batch.id, entry);
   }
-  return 'sourcesUnavailable';
+  return entriesByBatchId;
 }
 
 export async function listMoveHistory(executor: SqlExecutor): Promise<HistoryBatch[]> {
-  const history: HistoryBatch[] = [];
-  for (const batch of await listMoveBatches(executor)) {
-    history.push({ ...batch, undoState: await getUndoState(executor, batch) });
+  const batches = await listMoveBatches(executor);
+  // The first entry is usually revertible, which avoids loading a batch of thousands.
+  const firstEntriesByBatchId = await loadFirstEntriesByBatchId(executor, batches);
+  const revertibleFirstEntries = await listRevertibleEntries(executor, [
+    ...firstEntriesByBatchId.values(),
+  ]);
+
+  async function getUndoState(batch: StoredMoveBatch): Promise<UndoState> {
+    if (batch.isUndone) return 'undone';
+    const firstEntry = firstEntriesByBatchId.get(batch.id);
+    if (firstEntry === undefined) return 'itemsUnavailable';
+    if (revertibleFirstEntries.includes(firstEntry)) return 'available';
+    const entries = await listEntriesAtDestination(executor, batch, ALL_ROWS);
+    const revertibleEntries = await listRevertibleEntries(executor, entries);
+    return revertibleEntries.length > 0 ? 'available' : 'sourcesUnavailable';
   }
+
+  const history: HistoryBatch[] = [];
+  for (const batch of batches) history.push({ ...batch, undoState: await getUndoState(batch) });
   return history;
 }
 
@@ -53,7 +70,7 @@ export async function undoMoveBatchInTransaction(
   if (batch === undefined || batch.isUndone) {
     throw new CodedError('batchUnavailable', `move batch ${batchId} is missing or undone`);
   }
-  const entries = await listEntriesAtDestination(transaction, batchId, ALL_ROWS);
+  const entries = await listEntriesAtDestination(transaction, batch, ALL_ROWS);
   const restoredCount = await revertMoveEntries(services, transaction, entries);
   if (restoredCount > 0) await markBatchUndone(transaction, batchId);
   return { restoredCount, totalCount: batch.itemCount };

@@ -1,15 +1,25 @@
 import type { SqlExecutor } from '@snipstow/core';
 import { listItemsByIds, listSubtreeSizes } from '@snipstow/database';
-import { isActiveItem, selectValidMoves, type MoveEntry } from '@snipstow/domain';
+import {
+  isActiveItem,
+  selectValidMoves,
+  type CandidateMove,
+  type MoveEntry,
+} from '@snipstow/domain';
 import { loadDestinations } from './destinations';
 import { saveItemEdits, type ItemEdit, type ItemServices } from './itemTransaction';
 import { detachRepairedItems } from './moveItems';
 
-/** Returns an edit for each item that is still at `toParentId` and may return to `fromParentId`. */
-export async function listRevertingEdits(
+interface RevertingMove extends CandidateMove {
+  entry: MoveEntry;
+  edit: ItemEdit;
+}
+
+/** Returns an unvalidated move to `fromParentId` for each item that is still at `toParentId`. */
+async function loadRevertingMoves(
   executor: SqlExecutor,
   entries: readonly MoveEntry[],
-): Promise<ItemEdit[]> {
+): Promise<RevertingMove[]> {
   const itemIds = entries.map((entry) => entry.itemId);
   const sourceIds = entries.map((entry) => entry.fromParentId);
   const items = await listItemsByIds(executor, itemIds);
@@ -18,17 +28,27 @@ export async function listRevertingEdits(
   const itemsById = new Map(items.filter(isActiveItem).map((item) => [item.id, item]));
   const heightsById = new Map(sizes.map((size) => [size.rootId, size.height]));
 
-  const candidateMoves = entries.flatMap(({ itemId, fromParentId, toParentId }) => {
+  return entries.flatMap((entry) => {
+    const { itemId, fromParentId, toParentId } = entry;
     const item = itemsById.get(itemId);
     if (item === undefined || item.effectiveParentId !== toParentId) return [];
     return {
       itemId,
       subtreeHeight: heightsById.get(itemId) ?? 1,
       destination: getDestination(fromParentId),
+      entry,
       edit: { item, changes: { parentId: fromParentId } },
     };
   });
-  return selectValidMoves(candidateMoves).map((move) => move.edit);
+}
+
+/** Returns the entries that could each be reverted alone. They can belong to different batches. */
+export async function listRevertibleEntries(
+  executor: SqlExecutor,
+  entries: readonly MoveEntry[],
+): Promise<MoveEntry[]> {
+  const moves = await loadRevertingMoves(executor, entries);
+  return moves.flatMap((move) => selectValidMoves([move])).map((move) => move.entry);
 }
 
 /** Returns the number of items that moved back. The others stay where they are. */
@@ -38,7 +58,8 @@ export async function revertMoveEntries(
   entries: readonly MoveEntry[],
 ): Promise<number> {
   await detachRepairedItems(services, transaction);
-  const edits = await listRevertingEdits(transaction, entries);
+  const moves = await loadRevertingMoves(transaction, entries);
+  const edits = selectValidMoves(moves).map((move) => move.edit);
   await saveItemEdits(services, transaction, edits);
   return edits.length;
 }
