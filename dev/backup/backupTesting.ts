@@ -53,11 +53,11 @@ export async function restoreZip(
 
 /** Lists the active and the discarded items, oldest first. */
 export async function listUndeletedItems({ database }: TestServices): Promise<Item[]> {
-  const rows = await database.execute<{ id: string }>(
-    'SELECT id FROM items WHERE deleted_at IS NULL ORDER BY created_at, id',
+  const rows = await database.execute<{ rowId: number }>(
+    'SELECT row_id AS rowId FROM items WHERE deleted_at IS NULL ORDER BY created_at, id',
   );
-  const itemIds = rows.map(({ id }) => id);
-  return listItemsInOrder(database, itemIds);
+  const rowIds = rows.map(({ rowId }) => rowId);
+  return listItemsInOrder(database, rowIds);
 }
 
 /** Returns the bytes of every file in the data directory as hexadecimal text, by image path. */

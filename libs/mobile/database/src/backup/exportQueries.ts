@@ -4,7 +4,7 @@ import { selectItems } from '../items/itemRows';
 import { selectValues } from '../sql';
 
 /** Lists the active items depth first, each container before its contents, then the discarded. */
-export function listExportedItemIds(executor: SqlExecutor): Promise<string[]> {
+export function listExportedRowIds(executor: SqlExecutor): Promise<number[]> {
   return selectValues(
     executor,
     `WITH RECURSIVE tree AS (
@@ -15,18 +15,18 @@ export function listExportedItemIds(executor: SqlExecutor): Promise<string[]> {
        JOIN items AS child ON child.effective_parent_id = tree.id AND child.is_active = 1
        ORDER BY depth DESC, is_active DESC, row_id
      )
-     SELECT id FROM tree`,
+     SELECT row_id FROM tree`,
   );
 }
 
-/** Returns the items in the order of `itemIds`. */
+/** Returns the items in the order of `rowIds`. */
 export function listItemsInOrder(
   executor: SqlExecutor,
-  itemIds: readonly string[],
+  rowIds: readonly number[],
 ): Promise<Item[]> {
   return selectItems(
     executor,
-    'FROM json_each(?) AS given CROSS JOIN items ON items.id = given.value ORDER BY given.key',
-    [JSON.stringify(itemIds)],
+    'FROM json_each(?) AS given CROSS JOIN items ON items.row_id = given.value ORDER BY given.key',
+    [JSON.stringify(rowIds)],
   );
 }

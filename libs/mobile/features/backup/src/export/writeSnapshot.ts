@@ -4,7 +4,7 @@ import {
   type Services,
   type SqlExecutor,
 } from '@snipstow/core';
-import { attachPaths, listExportedItemIds, listItemsInOrder, listTags } from '@snipstow/database';
+import { attachPaths, listExportedRowIds, listItemsInOrder, listTags } from '@snipstow/database';
 import { IMAGE_DIRECTORY, listImagePaths } from '@snipstow/domain';
 import { assertItemCount, backupSettingsSchema, MANIFEST_FILE_NAME } from '../backupFormat';
 import { assertFreeSpace, readImageSizes, sumByteCounts } from '../backupStorage';
@@ -29,11 +29,11 @@ export async function writeSnapshot(
   outputDirectory: string,
   progress: ProgressOptions,
 ): Promise<number> {
-  const itemIds = await listExportedItemIds(transaction);
-  assertItemCount(itemIds.length);
+  const rowIds = await listExportedRowIds(transaction);
+  assertItemCount(rowIds.length);
   const imageSizes = await readImageSizes(fileStore, fileStore.dataDirectory);
   const snapshotByteCount =
-    sumByteCounts(imageSizes.values()) + itemIds.length * ESTIMATED_TEXT_BYTES_PER_ITEM;
+    sumByteCounts(imageSizes.values()) + rowIds.length * ESTIMATED_TEXT_BYTES_PER_ITEM;
   // The snapshot and its zip exist at the same time.
   await assertFreeSpace(fileStore, 2 * snapshotByteCount);
 
@@ -50,8 +50,8 @@ export async function writeSnapshot(
   await fileStore.appendText(csvPath, formatCsvHeader(i18n.t));
 
   const uncopiedImagePaths = new Set(imageSizes.keys());
-  await processInChunks(itemIds, progress, async (chunkIds, startIndex) => {
-    const items = await attachPaths(transaction, await listItemsInOrder(transaction, chunkIds));
+  await processInChunks(rowIds, progress, async (chunkRowIds, startIndex) => {
+    const items = await attachPaths(transaction, await listItemsInOrder(transaction, chunkRowIds));
     await fileStore.appendText(manifestPath, formatManifestItems(items, startIndex));
     await fileStore.appendText(csvPath, formatCsvRows(i18n.t, items));
     for (const imagePath of items.flatMap(listImagePaths)) {
@@ -63,5 +63,5 @@ export async function writeSnapshot(
     }
   });
   await fileStore.appendText(manifestPath, MANIFEST_END);
-  return itemIds.length;
+  return rowIds.length;
 }
