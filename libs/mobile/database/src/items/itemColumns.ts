@@ -3,7 +3,12 @@ import { createSortName, isActiveItem, type ItemRecord, type Placement } from '@
 
 export type CellValue = SqlValue | boolean;
 
-export type Column<Row> = [name: string, getValue: (row: Row) => CellValue];
+/** `getSource` returns what a costly value is derived from, so that detecting a change is cheap. */
+export type Column<Row> = [
+  name: string,
+  getValue: (row: Row) => CellValue,
+  getSource?: (row: Row) => CellValue,
+];
 
 export const PLACEMENT_COLUMNS: readonly Column<Placement>[] = [
   ['effective_parent_id', (placement) => placement.effectiveParentId],
@@ -29,7 +34,7 @@ export const RECORD_COLUMNS: readonly Column<ItemRecord>[] = [
   ['edit_id', (record) => record.editId],
   ['is_purged', (record) => record.isPurged],
   ['is_active', isActiveItem],
-  ['sort_name', (record) => createSortName(record.name)],
+  ['sort_name', (record) => createSortName(record.name), (record) => record.name],
 ];
 
 /**

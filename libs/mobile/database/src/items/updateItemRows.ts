@@ -32,8 +32,8 @@ function listColumnUpdates<Row>(
   changes: readonly RowChange<Row>[],
 ): ColumnUpdate[] {
   return columns
-    .filter(([, getValue]) =>
-      changes.some(({ previous, next }) => getValue(previous) !== getValue(next)),
+    .filter(([, getValue, getSource = getValue]) =>
+      changes.some(({ previous, next }) => getSource(previous) !== getSource(next)),
     )
     .map(([name, getValue]) => ({ name, values: changes.map(({ next }) => getValue(next)) }));
 }
