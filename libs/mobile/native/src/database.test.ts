@@ -31,6 +31,7 @@ it('configures the connection before the first statement', async () => {
   expect(connection.execute.mock.calls.map(([sql]) => sql)).toEqual([
     'PRAGMA journal_mode = WAL',
     'PRAGMA temp_store = MEMORY',
+    'PRAGMA cache_size = -16384',
     'PRAGMA foreign_keys = ON',
     'SELECT 1',
   ]);

@@ -12,6 +12,8 @@ async function openConnection(dataDirectory: string): Promise<SqlExecutor> {
     await connection.execute('PRAGMA journal_mode = WAL');
     // Android gives SQLite no writable directory for temporary files.
     await connection.execute('PRAGMA temp_store = MEMORY');
+    // In KiB. One filtered search of a large archive reads more pages than the default 2 MB hold.
+    await connection.execute('PRAGMA cache_size = -16384');
   } catch (error) {
     connection.close();
     throw error;
