@@ -22,6 +22,8 @@ test('sort, filters and search', async ({ page }) => {
   await captureScreenshot(page, 'search-results');
   await page.getByRole('searchbox').fill('zebra');
   await captureScreenshot(page, 'search-no-matches');
+  await page.getByRole('searchbox').fill('winter clothes '.repeat(40));
+  await captureScreenshot(page, 'search-too-long');
   await pressButton(page, 'Browse everything');
   await captureScreenshot(page, 'search-everything');
   await pressButton(page, 'Filters');

@@ -15,6 +15,8 @@ test('selection, picker, snackbar and history', async ({ page }) => {
   await captureScreenshot(page, 'organize-picker-top-level');
   await page.getByRole('searchbox').fill('b');
   await captureScreenshot(page, 'organize-picker-search');
+  await page.getByRole('searchbox').fill('winter clothes '.repeat(40));
+  await captureScreenshot(page, 'organize-picker-too-long');
   await page.getByRole('searchbox').fill('Attic');
   await captureScreenshot(page, 'organize-picker-no-matches');
   await pressButton(page, 'New container');

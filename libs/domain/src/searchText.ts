@@ -1,4 +1,8 @@
 import type { ItemRecord } from './item';
+import { countCodePoints, MAX_NOTE_LENGTH } from './itemFields';
+
+/** Admits a whole note. Thousands of words would exceed SQLite's expression depth. */
+export const MAX_QUERY_LENGTH = MAX_NOTE_LENGTH;
 
 // NFKD does not decompose these letters.
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -47,12 +51,23 @@ function splitWords(normalizedText: string): string[] {
 }
 
 /** Tokenizes both stored text and queries. */
-export function parseSearchTerms(text: string): SearchTerm[] {
+function parseSearchTerms(text: string): SearchTerm[] {
   return normalizeText(text)
     .split(/\s+/)
     .map(splitWords)
     .filter((words) => words.length > 0)
     .map((words) => ({ words, joinedWords: splitWords(words.join('')) }));
+}
+
+export function isQueryTooLong(queryText: string): boolean {
+  return countCodePoints(queryText.trim()) > MAX_QUERY_LENGTH;
+}
+
+/** Returns the distinct terms. A query that is too long has none, and so matches nothing. */
+export function parseQueryTerms(queryText: string): SearchTerm[] {
+  if (isQueryTooLong(queryText)) return [];
+  const terms = parseSearchTerms(queryText);
+  return [...new Map(terms.map((term) => [term.words.join(' '), term])).values()];
 }
 
 /** Lets `usbc` find `HDMI/USB-C`, whose joined word is `hdmiusbc`. */

@@ -21,7 +21,7 @@ async function readItemWords(database) {
 
 // Never edit a fixture: add a file that the release with that version wrote. Each holds
 // Closet › Box › Aspirin and Socks, where Socks has the tag Winter and was moved from Closet.
-// In version 2, Aspirin was renamed, so the search index also holds a deleted word.
+// In version 2, Aspirin was renamed, and Box also holds an item without any word.
 describe.each([1, 2])('a database of version %i', (version) => {
   let database;
 

@@ -22,7 +22,8 @@ const CAN_EXCEED_ORDINARY_SCORE = `items.is_active = 1 AND (
 )`;
 
 const SELECT_ACTIVE_ITEMS = 'SELECT row_id FROM items WHERE is_active = 1';
-const SELECT_REPAIRED_ITEMS = `${SELECT_ACTIVE_ITEMS} AND unlikely(repair_reason IS NOT NULL)`;
+
+const REPAIRED_RANGE = 'unlikely(repair_reason IS NOT NULL)';
 
 /** The items with expiry points, as ranges of the expiry index. */
 const EXPIRY_RANGES = [IS_EXPIRED, IS_EXPIRING_SOON];
@@ -45,19 +46,18 @@ export function buildAttentionCountQuery(criteria: AttentionCriteria): string {
     WHERE items.is_active = 1 AND ${buildAttentionCondition(criteria)}`;
 }
 
-/** Selects the `row_id` of each item that needs attention, from ranges that exclude each other. */
-export function buildAttentionMatchQuery({ attentionThreshold }: AttentionCriteria): string {
+/** Splits NEEDS_ATTENTION into conditions that exclude each other, and each read one index range. */
+export function listAttentionRanges({ attentionThreshold }: AttentionCriteria): string[] {
   const unseenRanges = STATIC_POINT_VALUES.filter(
     (points) => points + MAX_UNSEEN_POINTS >= attentionThreshold,
   ).map(
     (points) => `${EXPIRY_POINTS} = 0 AND ${STATIC_POINTS} = ${points}
       AND ${buildUnseenBound(attentionThreshold - points)}`,
   );
-  const scoreQueries = [...EXPIRY_RANGES, ...unseenRanges].map(
-    (range) =>
-      `${SELECT_ACTIVE_ITEMS} AND ${range} AND repair_reason IS NULL AND ${NEEDS_ATTENTION}`,
+  const scoreRanges = [...EXPIRY_RANGES, ...unseenRanges].map(
+    (range) => `${range} AND repair_reason IS NULL AND ${NEEDS_ATTENTION}`,
   );
-  return [SELECT_REPAIRED_ITEMS, ...scoreQueries].join(' UNION ALL ');
+  return [REPAIRED_RANGE, ...scoreRanges];
 }
 
 /**
@@ -66,12 +66,14 @@ export function buildAttentionMatchQuery({ attentionThreshold }: AttentionCriter
  * of all items with its STATIC_POINTS.
  */
 export function buildHighScoreQuery(itemCount: number): string {
-  const expiryQueries = EXPIRY_RANGES.map((range) => `${SELECT_ACTIVE_ITEMS} AND ${range}`);
+  const rangeQueries = [REPAIRED_RANGE, ...EXPIRY_RANGES].map(
+    (range) => `${SELECT_ACTIVE_ITEMS} AND ${range}`,
+  );
   const longestUnseenQueries = STATIC_POINT_VALUES.map(
     (points) => `SELECT * FROM (
       ${SELECT_ACTIVE_ITEMS} AND ${STATIC_POINTS} = ${points}
       ORDER BY last_seen_at, row_id LIMIT ${itemCount}
     )`,
   );
-  return [SELECT_REPAIRED_ITEMS, ...expiryQueries, ...longestUnseenQueries].join(' UNION ALL ');
+  return [...rangeQueries, ...longestUnseenQueries].join(' UNION ALL ');
 }

@@ -94,6 +94,18 @@ describe('filters', () => {
     },
   );
 
+  it('needsAttention counts a day that daylight saving shortened', async () => {
+    setTimeZone('Europe/Berlin');
+    const services = await createTestServices();
+    services.settingsStore.setState({ attentionThreshold: 20 });
+    services.clock.setTime(new Date('2026-03-01T23:30+01:00'));
+    await insertUnseenItem(services, 0, { name: 'Skis' });
+
+    services.todayStore.setState({ today: addCalendarDays('2026-03-01', 60) });
+
+    expect(await searchNames(services, '', { needsAttention: true })).toEqual(['Skis']);
+  });
+
   it('needsAttention matches a score at or above the threshold', async () => {
     const services = await createTestServices();
     services.settingsStore.setState({ attentionThreshold: 20 });

@@ -33,7 +33,7 @@ END`;
 /** A range of `last_seen_at` that includes every item with at least `minPoints` unseen points. */
 export function buildUnseenBound(minPoints: number): string {
   if (minPoints <= 0) return 'true';
-  // The day less covers a daylight saving change.
+  // A margin of one day covers a daylight saving change.
   const dayCount = minPoints * DAYS_PER_POINT - 1;
   return `items.last_seen_at <= :end_of_today - ${dayCount * millisecondsInDay}`;
 }

@@ -37,9 +37,14 @@ function getNamedValues({
   };
 }
 
+function listParameterNames(sql: string): string[] {
+  const names: string[] = sql.match(PARAMETER_PATTERN) ?? [];
+  return names.filter((name, index) => name === '?' || names.indexOf(name) === index);
+}
+
 /**
  * Returns an executor for statements that contain the expressions of attentionScore.ts. op-sqlite
- * binds only by position, so it rewrites their named parameters to positional ones.
+ * binds only by position, and SQLite gives a named parameter the position of its first occurrence.
  */
 export function bindCriteria(executor: SqlExecutor, criteria: AttentionCriteria): SqlExecutor {
   let namedValues: Record<string, SqlValue> | undefined;
@@ -47,7 +52,7 @@ export function bindCriteria(executor: SqlExecutor, criteria: AttentionCriteria)
   return {
     execute(sql, parameters = []) {
       const positionalValues = [...parameters];
-      const values = (sql.match(PARAMETER_PATTERN) ?? []).map((name) => {
+      const values = listParameterNames(sql).map((name) => {
         const value =
           name === '?'
             ? positionalValues.shift()
@@ -55,7 +60,7 @@ export function bindCriteria(executor: SqlExecutor, criteria: AttentionCriteria)
         if (value === undefined) throw new Error(`parameter ${name} has no value in sql ${sql}`);
         return value;
       });
-      return executor.execute(sql.replace(PARAMETER_PATTERN, '?'), values);
+      return executor.execute(sql, values);
     },
   };
 }

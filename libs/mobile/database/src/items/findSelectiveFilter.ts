@@ -13,29 +13,29 @@ function sampleItems(
   textCondition: SqlFragment | null,
 ): Promise<SampledItem[]> {
   const conditions = filters.map((filter) => filter.condition);
-  const matchesText = textCondition
-    ? buildSql`(SELECT ${textCondition} FROM item_words WHERE row_id = items.row_id)`
-    : 'true';
+  const wordJoin = textCondition === null ? '' : 'CROSS JOIN item_words USING (row_id)';
   const { sql, parameters } = buildSql`
     WITH RECURSIVE sample (row_id) AS (
       SELECT ${SAMPLE_INTERVAL}
       UNION ALL
       SELECT row_id + ${SAMPLE_INTERVAL} FROM sample WHERE row_id < (SELECT max(row_id) FROM items)
     )
-    SELECT json_group_array(json_array(${matchesText}, json_array(${joinSql(conditions, ', ')})))
-    FROM sample CROSS JOIN items USING (row_id) WHERE items.is_active = 1`;
+    SELECT json_group_array(
+      json_array(${textCondition ?? 'true'}, json_array(${joinSql(conditions, ', ')}))
+    )
+    FROM sample CROSS JOIN items USING (row_id) ${wordJoin} WHERE items.is_active = 1`;
   return selectJsonArray(executor, sql, parameters);
 }
 
 /**
  * Returns the filter with the fewest matches, if sorting those costs less than a scan in result
- * order for `resultCount` results. The counts are estimates, which affect only the speed.
+ * order for `requestedCount` results. The counts are estimates, which affect only the speed.
  */
 export async function findSelectiveFilter(
   executor: SqlExecutor,
   filters: readonly Filter[],
   textCondition: SqlFragment | null,
-  resultCount: number,
+  requestedCount: number,
 ): Promise<Filter | undefined> {
   if (filters.length === 0) return undefined;
   const sample = await sampleItems(executor, filters, textCondition);
@@ -45,15 +45,17 @@ export async function findSelectiveFilter(
   }
 
   const textMatchCount = estimateCount(([matchesText]) => matchesText);
-  const combinedMatchCount = estimateCount(([, matchesFilters]) => matchesFilters.every(Boolean));
   const filterMatchCounts = filters.map((_filter, index) =>
     estimateCount(([, matchesFilters]) => matchesFilters[index]),
   );
-
-  const scannedFraction = combinedMatchCount > resultCount ? resultCount / combinedMatchCount : 1;
-  const scanCost = Math.min(textMatchCount, scannedFraction * sample.length * SAMPLE_INTERVAL);
+  const resultCount = estimateCount(
+    ([matchesText, matchesFilters]) => matchesText && matchesFilters.every(Boolean),
+  );
   const minMatchCount = Math.min(...filterMatchCounts);
-  // Each match of the filter is tested, and each that passes the other filters is also sorted.
-  const sortCost = minMatchCount + combinedMatchCount;
+
+  // Both costs count rows. A scan stops early. A sort tests every match and sorts every result.
+  const scanCost =
+    textMatchCount * (requestedCount < resultCount ? requestedCount / resultCount : 1);
+  const sortCost = minMatchCount + resultCount;
   return sortCost <= scanCost ? filters[filterMatchCounts.indexOf(minMatchCount)] : undefined;
 }

@@ -3,38 +3,42 @@ import { createSortName, isActiveItem, type ItemRecord, type Placement } from '@
 
 export type CellValue = SqlValue | boolean;
 
-/** `getSource` returns what a costly value is derived from, so that detecting a change is cheap. */
-export type Column<Row> = [
-  name: string,
-  getValue: (row: Row) => CellValue,
-  getSource?: (row: Row) => CellValue,
-];
+export interface Column<Row> {
+  name: string;
+  getValue: (row: Row) => CellValue;
+  /** Returns what a costly value is derived from, so that detecting a change is cheap. */
+  getSource?: (row: Row) => CellValue;
+}
 
 export const PLACEMENT_COLUMNS: readonly Column<Placement>[] = [
-  ['effective_parent_id', (placement) => placement.effectiveParentId],
-  ['repair_reason', (placement) => placement.repairReason],
+  { name: 'effective_parent_id', getValue: (placement) => placement.effectiveParentId },
+  { name: 'repair_reason', getValue: (placement) => placement.repairReason },
 ];
 
 export const RECORD_COLUMNS: readonly Column<ItemRecord>[] = [
-  ['parent_id', (record) => record.parentId],
-  ['name', (record) => record.name],
-  ['note', (record) => record.note],
-  ['tag_names', (record) => JSON.stringify(record.tagNames)],
-  ['is_container', (record) => record.isContainer],
-  ['thumb_path', (record) => record.thumbPath],
-  ['photo_path', (record) => record.photoPath],
-  ['cutout_used', (record) => record.cutoutUsed],
-  ['expiry_date', (record) => record.expiryDate],
-  ['reminder_lead_days', (record) => record.reminderLeadDays],
-  ['created_at', (record) => record.createdAt],
-  ['updated_at', (record) => record.updatedAt],
-  ['last_seen_at', (record) => record.lastSeenAt],
-  ['status', (record) => record.status],
-  ['deleted_at', (record) => record.deletedAt],
-  ['edit_id', (record) => record.editId],
-  ['is_purged', (record) => record.isPurged],
-  ['is_active', isActiveItem],
-  ['sort_name', (record) => createSortName(record.name), (record) => record.name],
+  { name: 'parent_id', getValue: (record) => record.parentId },
+  { name: 'name', getValue: (record) => record.name },
+  { name: 'note', getValue: (record) => record.note },
+  { name: 'tag_names', getValue: (record) => JSON.stringify(record.tagNames) },
+  { name: 'is_container', getValue: (record) => record.isContainer },
+  { name: 'thumb_path', getValue: (record) => record.thumbPath },
+  { name: 'photo_path', getValue: (record) => record.photoPath },
+  { name: 'cutout_used', getValue: (record) => record.cutoutUsed },
+  { name: 'expiry_date', getValue: (record) => record.expiryDate },
+  { name: 'reminder_lead_days', getValue: (record) => record.reminderLeadDays },
+  { name: 'created_at', getValue: (record) => record.createdAt },
+  { name: 'updated_at', getValue: (record) => record.updatedAt },
+  { name: 'last_seen_at', getValue: (record) => record.lastSeenAt },
+  { name: 'status', getValue: (record) => record.status },
+  { name: 'deleted_at', getValue: (record) => record.deletedAt },
+  { name: 'edit_id', getValue: (record) => record.editId },
+  { name: 'is_purged', getValue: (record) => record.isPurged },
+  { name: 'is_active', getValue: isActiveItem },
+  {
+    name: 'sort_name',
+    getValue: (record) => createSortName(record.name),
+    getSource: (record) => record.name,
+  },
 ];
 
 /**

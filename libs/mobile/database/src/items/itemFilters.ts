@@ -1,6 +1,6 @@
 import type { ExpiryFilter, ItemSearch } from '@snipstow/domain';
 import { buildIntersection, buildSql, joinSql, type SqlFragment } from '../sql';
-import { buildAttentionCondition, buildAttentionMatchQuery } from './attentionQueries';
+import { buildAttentionCondition, listAttentionRanges } from './attentionQueries';
 import { IS_EXPIRED, IS_EXPIRING_SOON } from './attentionScore';
 
 const EXPIRY_CONDITIONS = {
@@ -16,14 +16,28 @@ export interface Filter {
   condition: SqlFragment;
   /** Equals `condition`, but can cost more to start and less per row. */
   scanCondition: SqlFragment;
-  /** Selects the `row_id` of each active item that meets `condition`. */
-  matchQuery: SqlFragment;
+  /** Selects the `row_id` of each match that meets `otherConditions`, from the filter's index. */
+  buildMatchQuery: (otherConditions: readonly SqlFragment[]) => SqlFragment;
 }
 
-function createColumnFilter(sql: string): Filter {
-  const condition = { sql, parameters: [] };
-  const matchQuery = buildSql`SELECT row_id FROM items WHERE is_active = 1 AND ${condition}`;
-  return { condition, scanCondition: condition, matchQuery };
+/** Tests that a row of `items` is active and meets all `conditions`. */
+export function combineConditions(conditions: readonly SqlFragment[]): SqlFragment {
+  return joinSql([...conditions, buildSql`items.is_active = 1`], ' AND ');
+}
+
+/** Exactly one of `ranges` must hold for each item that meets `condition`, and none for others. */
+function createColumnFilter(condition: string, ranges = [condition]): Filter {
+  return {
+    condition: buildSql`${condition}`,
+    scanCondition: buildSql`${condition}`,
+    buildMatchQuery(otherConditions) {
+      const otherCondition = combineConditions(otherConditions);
+      const rangeQueries = ranges.map(
+        (range) => buildSql`SELECT row_id FROM items WHERE ${range} AND ${otherCondition}`,
+      );
+      return joinSql(rangeQueries, ' UNION ALL ');
+    },
+  };
 }
 
 /** Matches the items that have all of `tagIds`. */
@@ -35,20 +49,18 @@ function createTagFilter(tagIds: readonly string[]): Filter {
   const conditions = tagQueries.map(
     (query) => buildSql`EXISTS (${query} AND item_row_id = row_id)`,
   );
-  const matchQuery = buildSql`SELECT item_row_id AS row_id FROM (${buildIntersection(tagQueries)})`;
+  const rowIdQuery = buildSql`SELECT item_row_id AS row_id FROM (${buildIntersection(tagQueries)})`;
   return {
     condition: joinSql(conditions, ' AND '),
     // The unary plus keeps SQLite from starting at the tags' items, which it would have to sort.
-    scanCondition: buildSql`+row_id IN (${matchQuery})`,
-    matchQuery,
+    scanCondition: buildSql`+row_id IN (${rowIdQuery})`,
+    buildMatchQuery: (otherConditions) => buildSql`SELECT row_id FROM (${rowIdQuery})
+      CROSS JOIN items USING (row_id) WHERE ${combineConditions(otherConditions)}`,
   };
 }
 
 function createAttentionFilter(search: ItemSearch): Filter {
-  return {
-    ...createColumnFilter(buildAttentionCondition(search)),
-    matchQuery: { sql: buildAttentionMatchQuery(search), parameters: [] },
-  };
+  return createColumnFilter(buildAttentionCondition(search), listAttentionRanges(search));
 }
 
 export function listFilters(search: ItemSearch): Filter[] {

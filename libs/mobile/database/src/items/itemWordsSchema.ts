@@ -3,6 +3,7 @@
  * Both hold active items only. The app writes `item_words`, and the triggers repeat the change.
  */
 export const ITEM_WORDS_SCHEMA = [
+  // A space precedes every word, so that `instr` can find the start of one.
   `CREATE TABLE item_words (
     row_id INTEGER PRIMARY KEY,
     name_words TEXT NOT NULL,
@@ -12,8 +13,8 @@ export const ITEM_WORDS_SCHEMA = [
   'CREATE VIRTUAL TABLE indexed_words USING fts5vocab(item_search, instance)',
   `INSERT INTO item_words
     SELECT doc,
-      coalesce(group_concat(term, ' ') FILTER (WHERE col = 'name_words'), ''),
-      coalesce(group_concat(term, ' ') FILTER (WHERE col = 'other_words'), '')
+      coalesce(group_concat(' ' || term, '') FILTER (WHERE col = 'name_words'), ''),
+      coalesce(group_concat(' ' || term, '') FILTER (WHERE col = 'other_words'), '')
     FROM indexed_words GROUP BY doc`,
   'DROP TABLE indexed_words',
   // An item without words also has a row in item_search.

@@ -1,15 +1,10 @@
 import type { SqlExecutor } from '@snipstow/core';
-import {
-  isActiveItem,
-  listIndexedWords,
-  type ItemRecord,
-  type Placement,
-  type Timestamp,
-} from '@snipstow/domain';
+import { isActiveItem, type ItemRecord, type Placement, type Timestamp } from '@snipstow/domain';
 import { JSON_LIST } from '../sql';
 import { PLACEMENT_COLUMNS, RECORD_COLUMNS, WITH_GIVEN_ROWS, type Column } from './itemColumns';
+import { formatStoredWords } from './textMatching';
 
-const ID_COLUMN: Column<ItemRecord> = ['id', (record) => record.id];
+const ID_COLUMN: Column<ItemRecord> = { name: 'id', getValue: (record) => record.id };
 
 /** The caller then updates the subtree sizes and the search and tag indexes. */
 export async function insertItemRows(
@@ -18,10 +13,10 @@ export async function insertItemRows(
   { marksDirty }: { marksDirty: boolean },
 ): Promise<void> {
   const columns = [ID_COLUMN, ...RECORD_COLUMNS, ...PLACEMENT_COLUMNS];
-  const rows = records.map((record) => columns.map(([, getValue]) => getValue(record)));
+  const rows = records.map((record) => columns.map(({ getValue }) => getValue(record)));
   await executor.execute(
     `${WITH_GIVEN_ROWS}
-     INSERT INTO items (is_dirty, ${columns.map(([name]) => name).join(', ')})
+     INSERT INTO items (is_dirty, ${columns.map(({ name }) => name).join(', ')})
      SELECT ?, ${columns.map((_column, index) => `cells ->> ${index}`).join(', ')} FROM given`,
     [JSON.stringify(rows), Number(marksDirty)],
   );
@@ -37,8 +32,8 @@ export async function updateSearchIndex(
   );
   const documents = records.filter(isActiveItem).map((record) => ({
     id: record.id,
-    nameWords: listIndexedWords(record.name).join(' '),
-    otherWords: listIndexedWords([...record.tagNames, record.note].join(' ')).join(' '),
+    nameWords: formatStoredWords(record.name),
+    otherWords: formatStoredWords([...record.tagNames, record.note].join(' ')),
   }));
   await executor.execute(
     `INSERT INTO item_words (row_id, name_words, other_words)

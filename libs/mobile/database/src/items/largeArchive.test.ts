@@ -8,6 +8,7 @@ import { countItemsNeedingAttention, listTopCleanupCandidates } from '../cleanup
 import { selectValues } from '../sql';
 import { ATTENTION_SCORE, NEEDS_ATTENTION } from './attentionScore';
 import { bindCriteria } from './bindCriteria';
+import { listFilters } from './itemFilters';
 import { listMatchingItemIds, listMatchingItems } from './itemSearch';
 
 // A query that skips items must return the same result as one that evaluates every item.
@@ -88,6 +89,21 @@ it.each(THRESHOLDS)('filters by the attention threshold %i', async (threshold) =
   expect(await searchIds('', { needsAttention: true }, threshold)).toEqual(expectedIds);
 });
 
+it.each(THRESHOLDS)(
+  'selects each match of the attention threshold %i once from its ranges',
+  async (threshold) => {
+    const search = createSearch('', { needsAttention: true }, threshold);
+    const [filter] = listFilters(search);
+
+    const itemIds = await selectValues(
+      bindCriteria(services.database, search),
+      `SELECT id FROM (${filter.buildMatchQuery([]).sql}) JOIN items USING (row_id)`,
+    );
+
+    expect(itemIds.sort()).toEqual((await listIdsByFullScan(threshold)).sort());
+  },
+);
+
 it.each(THRESHOLDS)('counts the items at the attention threshold %i', async (threshold) => {
   const itemCount = await countItemsNeedingAttention(services.database, createCriteria(threshold));
 
@@ -141,3 +157,13 @@ it.each([40, 50, 60])(
     expect(itemIds).toEqual(expectedIds);
   },
 );
+
+it('pages through two filters, newest first', async () => {
+  const expectedIds = records
+    .filter(({ isContainer, tagNames }) => isContainer && tagNames.includes('common'))
+    .map(({ id }) => id)
+    .reverse();
+  const search = createSearch('', { tagIds: ['common'], containersOnly: true });
+
+  expect(await listIdsOfAllPages({ ...search, sortOrder: 'newest' })).toEqual(expectedIds);
+});

@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '@snipstow/core';
 import type { ItemSearch } from '@snipstow/domain';
-import { buildSql, joinSql, type SqlFragment } from '../sql';
+import { buildSql, type SqlFragment } from '../sql';
 import { findSelectiveFilter } from './findSelectiveFilter';
-import { listFilters, type Filter } from './itemFilters';
+import { combineConditions, listFilters, type Filter } from './itemFilters';
 import { SORT_CLAUSES } from './sortClauses';
 import {
   ALL_WORDS,
@@ -23,10 +23,6 @@ function hasText({ text }: ItemSearch): boolean {
   return text.trim() !== '';
 }
 
-function combineConditions(conditions: readonly SqlFragment[]): SqlFragment {
-  return joinSql([...conditions, buildSql`items.is_active = 1`], ' AND ');
-}
-
 /** Reads the items, or the matches of the text, in result order until the page is full. */
 function planScan(search: ItemSearch, filters: readonly Filter[]): SearchPlan {
   const condition = combineConditions(filters.map((filter) => filter.scanCondition));
@@ -37,7 +33,7 @@ function planScan(search: ItemSearch, filters: readonly Filter[]): SearchPlan {
     };
   }
 
-  const anyMatch = `(${buildMatchExpression(search.text)})`;
+  const anyMatch = buildMatchExpression(search.text);
   const nameMatch = `name_words : ${anyMatch}`;
   const nameQuery = buildTextMatchQuery(nameMatch);
   const otherQuery = buildTextMatchQuery(`${anyMatch} NOT ${nameMatch}`);
@@ -56,32 +52,38 @@ function planSort(
   selectiveFilter: Filter,
 ): SearchPlan {
   const otherFilters = filters.filter((filter) => filter !== selectiveFilter);
-  const condition = combineConditions(otherFilters.map((filter) => filter.condition));
+  const matchQuery = selectiveFilter.buildMatchQuery(
+    otherFilters.map(({ condition }) => condition),
+  );
   if (!hasText(search)) {
     return {
-      source: buildSql`FROM (${selectiveFilter.matchQuery})
-        CROSS JOIN items USING (row_id) WHERE ${condition}`,
+      source: buildSql`FROM (${matchQuery}) CROSS JOIN items USING (row_id)`,
       sortClause: SORT_CLAUSES[search.sortOrder],
     };
   }
 
+  // SQLite omits a LEFT JOIN from a statement that reads none of its columns.
   return {
-    source: buildSql`FROM (${selectiveFilter.matchQuery})
-      CROSS JOIN item_words USING (row_id) CROSS JOIN items USING (row_id)
-      WHERE ${buildWordCondition(search.text, ALL_WORDS)} AND ${condition}`,
+    source: buildSql`FROM (${matchQuery}) CROSS JOIN item_words USING (row_id)
+      LEFT JOIN items USING (row_id) WHERE ${buildWordCondition(search.text, ALL_WORDS)}`,
     sortClause: buildSql`ORDER BY ${buildWordCondition(search.text, NAME_WORDS)} DESC, row_id`,
   };
 }
 
-/** Returns the faster plan for the first `resultCount` results. `executor` is from `bindCriteria`. */
+/** Plans for the first `requestedCount` results. `executor` comes from `bindCriteria`. */
 export async function planSearch(
   executor: SqlExecutor,
   search: ItemSearch,
-  resultCount: number,
+  requestedCount: number,
 ): Promise<SearchPlan> {
   const filters = listFilters(search);
   const textCondition = hasText(search) ? buildWordCondition(search.text, ALL_WORDS) : null;
-  const selectiveFilter = await findSelectiveFilter(executor, filters, textCondition, resultCount);
+  const selectiveFilter = await findSelectiveFilter(
+    executor,
+    filters,
+    textCondition,
+    requestedCount,
+  );
   return selectiveFilter === undefined
     ? planScan(search, filters)
     : planSort(search, filters, selectiveFilter);

@@ -1,36 +1,38 @@
-import { parseSearchTerms } from '@snipstow/domain';
-import type { SqlFragment } from '../sql';
+import { listIndexedWords, parseQueryTerms, type SearchTerm } from '@snipstow/domain';
+import { buildSql, joinSql, type SqlFragment } from '../sql';
 
-// In these expressions on item_words, a space precedes every word.
-export const NAME_WORDS = "' ' || name_words";
-export const ALL_WORDS = `${NAME_WORDS} || ' ' || other_words`;
+// Expressions on item_words, where a space precedes every word.
+export const NAME_WORDS = 'name_words';
+export const ALL_WORDS = 'name_words || other_words';
 
-interface QuerySyntax {
-  buildPrefixTest: (word: string) => string;
-  buildConjunction: (operands: string[]) => string;
-  /** The result for a text of only punctuation. */
-  matchesNothing: string;
+export function formatStoredWords(text: string): string {
+  return listIndexedWords(text)
+    .map((word) => ` ${word}`)
+    .join('');
 }
 
-function translateText(text: string, syntax: QuerySyntax): string {
-  const termTests = parseSearchTerms(text).map(({ words, joinedWords }) => {
+/** Every term must match, in parts or joined. FTS5 and SQL share the syntax for that. */
+function combinePrefixTests(
+  terms: readonly SearchTerm[],
+  buildPrefixTest: (word: string) => SqlFragment,
+): SqlFragment {
+  const termTests = terms.map(({ words, joinedWords }) => {
     const spellings = words.length === joinedWords.length ? [words] : [words, joinedWords];
     const spellingTests = spellings.map((spelling) =>
-      syntax.buildConjunction(spelling.map(syntax.buildPrefixTest)),
+      joinSql([...new Set(spelling)].map(buildPrefixTest), ' AND '),
     );
-    return `(${spellingTests.join(' OR ')})`;
+    return buildSql`(${joinSql(spellingTests, ' OR ')})`;
   });
-  return termTests.length === 0 ? syntax.matchesNothing : syntax.buildConjunction(termTests);
+  return buildSql`(${joinSql(termTests, ' AND ')})`;
 }
 
 /** Converts the user's text to the right operand of an FTS5 `MATCH`, which finds all matches. */
 export function buildMatchExpression(text: string): string {
-  return translateText(text, {
-    // Words contain no punctuation, so quoting them leaves no FTS5 syntax in the user's text.
-    buildPrefixTest: (word) => `"${word}"*`,
-    buildConjunction: (operands) => operands.join(' AND '),
-    matchesNothing: '""',
-  });
+  const terms = parseQueryTerms(text);
+  // An empty phrase matches nothing.
+  if (terms.length === 0) return '""';
+  // Words contain no punctuation, so quoting them leaves no FTS5 syntax in the user's text.
+  return combinePrefixTests(terms, (word) => ({ sql: `"${word}"*`, parameters: [] })).sql;
 }
 
 /** FTS5 returns the matches in `row_id` order. */
@@ -43,15 +45,10 @@ export function buildTextMatchQuery(matchExpression: string): SqlFragment {
 
 /** Converts the user's text to a condition that tests NAME_WORDS or ALL_WORDS of one item. */
 export function buildWordCondition(text: string, storedWords: string): SqlFragment {
-  const parameters: string[] = [];
-  const sql = translateText(text, {
-    buildPrefixTest(word) {
-      parameters.push(` ${word}`);
-      return `instr(${storedWords}, ?)`;
-    },
-    // A chain of AND would exceed SQLite's expression depth at 1,000 words.
-    buildConjunction: (operands) => `0 NOT IN (${operands.join(', ')})`,
-    matchesNothing: 'false',
-  });
-  return { sql, parameters };
+  const terms = parseQueryTerms(text);
+  if (terms.length === 0) return buildSql`false`;
+  return combinePrefixTests(terms, (word) => ({
+    sql: `instr(${storedWords}, ?) > 0`,
+    parameters: [` ${word}`],
+  }));
 }

@@ -32,10 +32,10 @@ function listColumnUpdates<Row>(
   changes: readonly RowChange<Row>[],
 ): ColumnUpdate[] {
   return columns
-    .filter(([, getValue, getSource = getValue]) =>
+    .filter(({ getValue, getSource = getValue }) =>
       changes.some(({ previous, next }) => getSource(previous) !== getSource(next)),
     )
-    .map(([name, getValue]) => ({ name, values: changes.map(({ next }) => getValue(next)) }));
+    .map(({ name, getValue }) => ({ name, values: changes.map(({ next }) => getValue(next)) }));
 }
 
 function listRecordUpdates(
@@ -64,6 +64,7 @@ async function updateColumns(
 
   function buildAssignment(update: ColumnUpdate): SqlFragment {
     const index = varyingUpdates.indexOf(update);
+    // A shared value is also sent as JSON, so that `->>` converts both kinds alike.
     return index === -1
       ? { sql: `${update.name} = ? ->> '$'`, parameters: [JSON.stringify(update.values[0])] }
       : { sql: `${update.name} = cells ->> ${index + 1}`, parameters: [] };

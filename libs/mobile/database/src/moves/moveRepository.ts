@@ -65,7 +65,7 @@ export async function listMoveBatches(executor: SqlExecutor): Promise<StoredMove
 }
 
 /** Selects, from indexes alone, the `row_id` of the entries whose parent is still the destination. */
-function buildUnmovedItemQuery(batch: StoredMoveBatch): SqlFragment {
+function buildAtDestinationQuery(batch: StoredMoveBatch): SqlFragment {
   const entryQuery = {
     sql: 'SELECT item_row_id AS row_id FROM move_entries WHERE batch_id = ?',
     parameters: [batch.id],
@@ -86,14 +86,14 @@ export function listEntriesAtDestination(
   batch: StoredMoveBatch,
   page: Page,
 ): Promise<MoveEntry[]> {
-  const unmovedItems = buildUnmovedItemQuery(batch);
+  const rowIdQuery = buildAtDestinationQuery(batch);
   return executor.execute(
     `SELECT items.id AS itemId, from_parent_id AS fromParentId, to_parent_id AS toParentId
-     FROM (${unmovedItems.sql}) CROSS JOIN items USING (row_id)
+     FROM (${rowIdQuery.sql}) CROSS JOIN items USING (row_id)
      CROSS JOIN move_entries ON batch_id = ? AND item_row_id = row_id
      WHERE items.is_active = 1 AND items.effective_parent_id IS to_parent_id
      LIMIT ? OFFSET ?`,
-    [...unmovedItems.parameters, batch.id, page.limit, page.offset],
+    [...rowIdQuery.parameters, batch.id, page.limit, page.offset],
   );
 }
 

@@ -104,6 +104,32 @@ describe('a text with a tag filter', () => {
   });
 });
 
+it('merges the items of two tags instead of collecting them', async () => {
+  const plan = await explainStatements(() =>
+    searchNames(services, '', { tagIds: ['winter', 'wool'] }),
+  );
+
+  expect(plan).toContain('MERGE (INTERSECT)');
+});
+
+it('reads the items of a common tag in index order', async () => {
+  await insertManyItems(services, { ...box, tagNames: ['stock'] }, 2000);
+
+  const plan = await explainStatements(() => searchNames(services, '', { tagIds: ['stock'] }));
+
+  expect(plan).not.toMatch(/ORDER BY/);
+});
+
+it("skips the search index if the first containers fill the picker's page", async () => {
+  await insertManyItems(services, box, FIRST_PAGE.limit);
+
+  const plan = await explainStatements(() =>
+    listMatchingContainers(services.database, 'i', FIRST_PAGE),
+  );
+
+  expect(plan).not.toContain('item_search');
+});
+
 it('reads only an index to select all children', async () => {
   const plan = await explainStatements(() => listChildIds(services.database, closet.id));
 

@@ -36,7 +36,7 @@ describe('filters', () => {
     expect(await searchNames(services, text, filters)).toEqual(expectedNames);
   });
 
-  it('returns every item of a tag that is too large to sort', async () => {
+  it('returns every item of a tag that nearly all items have', async () => {
     const crate = await insertItem(services, { name: 'Crate', tagNames: ['stock'] });
     await insertManyItems(services, crate, 1500);
 

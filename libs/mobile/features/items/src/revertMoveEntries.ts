@@ -42,7 +42,7 @@ async function loadRevertingMoves(
   });
 }
 
-/** Returns the entries that could each be reverted alone. They can belong to different batches. */
+/** Filters `entries`, of any batches, to the same objects that could each be reverted alone. */
 export async function listRevertibleEntries(
   executor: SqlExecutor,
   entries: readonly MoveEntry[],

@@ -1,6 +1,11 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import type { LocatedItem, MovedSubtrees } from '@snipstow/domain';
+import {
+  isQueryTooLong,
+  MAX_QUERY_LENGTH,
+  type LocatedItem,
+  type MovedSubtrees,
+} from '@snipstow/domain';
 import { useContainersQuery, type ContainerScope } from '@snipstow/feature-items';
 import { ListGroup, spacing, Text } from '@snipstow/ui';
 import type { ReactNode } from 'react';
@@ -32,6 +37,13 @@ export function ContainerList({
   const isSearch = 'text' in scope;
   const isTopLevel = !isSearch && scope.parentId === null;
 
+  function getEmptyMessage(): string {
+    if (!isSearch) return t('organize.picker.noContainers');
+    return isQueryTooLong(scope.text)
+      ? t('search.tooLong', { maxLength: MAX_QUERY_LENGTH })
+      : t('organize.picker.noMatches');
+  }
+
   return (
     <QueryBoundary query={containersQuery}>
       {(containers) => (
@@ -52,7 +64,7 @@ export function ContainerList({
           }
           ListEmptyComponent={
             <Text variant="label" color="secondaryText" isCentered style={styles.emptyMessage}>
-              {t(isSearch ? 'organize.picker.noMatches' : 'organize.picker.noContainers')}
+              {getEmptyMessage()}
             </Text>
           }
           renderItem={({ item, index }) => (

@@ -1,3 +1,4 @@
+import { isQueryTooLong, MAX_QUERY_LENGTH } from '@snipstow/domain';
 import { Button, EmptyState } from '@snipstow/ui';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -6,15 +7,19 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 export interface NoMatchesProps {
+  queryText: string;
   onShowAllItems: () => void;
 }
 
-export function NoMatches({ onShowAllItems }: NoMatchesProps): React.JSX.Element {
+export function NoMatches({ queryText, onShowAllItems }: NoMatchesProps): React.JSX.Element {
   const { t } = useTranslation();
+  const title = isQueryTooLong(queryText)
+    ? t('search.tooLong', { maxLength: MAX_QUERY_LENGTH })
+    : t('search.noMatches');
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
-      <EmptyState icon={SearchX} title={t('search.noMatches')}>
+      <EmptyState icon={SearchX} title={title}>
         <Button icon={LayoutGrid} label={t('search.browseEverything')} onPress={onShowAllItems} />
       </EmptyState>
     </KeyboardAvoidingView>

@@ -12,6 +12,16 @@ beforeEach(async () => {
   user = await renderApp(services);
 });
 
+it('states the limit for a pasted text that is too long', async () => {
+  await pressButtons(user, 'Search 3 items');
+
+  await user.paste(await screen.findByLabelText('Name, tag or note'), 'charger '.repeat(100));
+
+  expect(
+    await screen.findByText('Too long to search — use up to 500 characters.'),
+  ).toBeOnTheScreen();
+});
+
 it('leads from no matches to the grid of everything', async () => {
   await pressButtons(user, 'Search 3 items');
   await user.paste(await screen.findByLabelText('Name, tag or note'), 'zebra');

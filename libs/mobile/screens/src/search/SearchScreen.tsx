@@ -65,7 +65,9 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
       )}
       <QueryBoundary query={resultsQuery}>
         {(items) => {
-          if (items.length === 0) return <NoMatches onShowAllItems={clearSearch} />;
+          if (items.length === 0) {
+            return <NoMatches queryText={text} onShowAllItems={clearSearch} />;
+          }
           return isUnfiltered ? (
             <ItemGrid query={resultsQuery} phoneColumnCount={3} Tile={ItemTile} />
           ) : (

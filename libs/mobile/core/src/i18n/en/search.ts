@@ -4,6 +4,7 @@ export const search = {
   results: 'Results',
   allItems: 'All items',
   noMatches: 'No matches — try a tag or browse by picture.',
+  tooLong: 'Too long to search — use up to {{maxLength}} characters.',
   browseEverything: 'Browse everything',
   filters: {
     title: 'Filters',
