@@ -5,6 +5,9 @@ import type { Filter } from './itemFilters';
 // A prime, so that the sample does not follow a pattern such as one box per ten items.
 const SAMPLE_INTERVAL = 199;
 
+// Testing and sorting more matches takes longer than nearly every scan.
+const MAX_SORTED_MATCH_COUNT = 4000;
+
 type SampledItem = [matchesText: 0 | 1, matchesFilters: (0 | 1 | null)[]];
 
 function sampleItems(
@@ -25,6 +28,10 @@ function sampleItems(
     )
     FROM sample CROSS JOIN items USING (row_id) ${wordJoin} WHERE items.is_active = 1`;
   return selectJsonArray(executor, sql, parameters);
+}
+
+function subtractStandardError(estimatedCount: number): number {
+  return estimatedCount - Math.sqrt(estimatedCount * SAMPLE_INTERVAL);
 }
 
 /**
@@ -48,11 +55,13 @@ export async function findSelectiveFilter(
   const filterMatchCounts = filters.map((_filter, index) =>
     estimateCount(([, matchesFilters]) => matchesFilters[index]),
   );
-  const resultCount = estimateCount(
-    ([matchesText, matchesFilters]) => matchesText && matchesFilters.every(Boolean),
-  );
   const minMatchCount = Math.min(...filterMatchCounts);
+  if (minMatchCount > MAX_SORTED_MATCH_COUNT) return undefined;
 
+  // A scan is slowest when it has fewer results than expected, so this estimate errs low.
+  const resultCount = subtractStandardError(
+    estimateCount(([matchesText, matchesFilters]) => matchesText && matchesFilters.every(Boolean)),
+  );
   // Both costs count rows. A scan stops early. A sort tests every match and sorts every result.
   const scanCost =
     textMatchCount * (requestedCount < resultCount ? requestedCount / resultCount : 1);

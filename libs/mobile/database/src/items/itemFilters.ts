@@ -54,8 +54,11 @@ function createTagFilter(tagIds: readonly string[]): Filter {
     condition: joinSql(conditions, ' AND '),
     // The unary plus keeps SQLite from starting at the tags' items, which it would have to sort.
     scanCondition: buildSql`+row_id IN (${rowIdQuery})`,
-    buildMatchQuery: (otherConditions) => buildSql`SELECT row_id FROM (${rowIdQuery})
-      CROSS JOIN items USING (row_id) WHERE ${combineConditions(otherConditions)}`,
+    buildMatchQuery(otherConditions) {
+      if (otherConditions.length === 0) return rowIdQuery;
+      return buildSql`SELECT row_id FROM (${rowIdQuery})
+        CROSS JOIN items USING (row_id) WHERE ${combineConditions(otherConditions)}`;
+    },
   };
 }
 
