@@ -42,7 +42,7 @@ it('refuses a database from a newer release', async () => {
 it.each([
   [1, '0937233bde9dbd41f56068399396228395f2aebb'],
   [2, 'bec50eacfa1178219ebb6bc2e49c228a1e0ebea6'],
-  [3, '85fc04e9a5ad535b589dd002b86429b42c46c2d8'],
+  [3, '82dd0159ea857d4c9a0cd6c7122308133ea7b84e'],
 ])('keeps the statements of migration %i', (version, expectedDigest) => {
   const sql = MIGRATIONS[version - 1].join(';').replace(/\s+/g, ' ');
 

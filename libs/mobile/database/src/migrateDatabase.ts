@@ -2,7 +2,7 @@ import type { Database } from '@snipstow/core';
 import { CodedError } from '@snipstow/domain';
 import { CAPTURE_SCHEMA } from './capture/schema';
 import { ITEM_WORDS_SCHEMA } from './items/itemWordsSchema';
-import { LARGE_ARCHIVE_INDEXES } from './items/largeArchiveIndexes';
+import { CHILD_CONTAINER_INDEXES, LARGE_ARCHIVE_INDEXES } from './items/largeArchiveIndexes';
 import { CHILD_COUNTS_WITHOUT_TRIGGER, ITEM_SCHEMA } from './items/schema';
 import { MOVE_SCHEMA } from './moves/schema';
 import { REMINDER_SCHEMA } from './reminders/schema';
@@ -17,7 +17,7 @@ type Migration = readonly string[];
 export const MIGRATIONS: readonly Migration[] = [
   [ITEM_SCHEMA, TAG_SCHEMA, MOVE_SCHEMA, CAPTURE_SCHEMA, REMINDER_SCHEMA, SYNC_SCHEMA].flat(),
   [LARGE_ARCHIVE_INDEXES, CHILD_COUNTS_WITHOUT_TRIGGER, CLOUD_FILES_BY_ITEM].flat(),
-  ITEM_WORDS_SCHEMA,
+  [ITEM_WORDS_SCHEMA, CHILD_CONTAINER_INDEXES].flat(),
 ];
 
 export async function migrateDatabase(

@@ -1,12 +1,25 @@
 import type { SqlExecutor } from '@snipstow/core';
 import type { Item, ItemWithPreview, SortOrder } from '@snipstow/domain';
 import type { Page } from '../page';
-import { JSON_LIST, selectJsonArray, selectJsonRows, selectNumber, selectValues } from '../sql';
-import { ITEM_FIELDS, selectItems } from './itemRows';
-import { PICKER_SORT_CLAUSE, SORT_CLAUSES } from './sortClauses';
+import {
+  joinSql,
+  JSON_LIST,
+  selectJsonArray,
+  selectJsonRows,
+  selectNumber,
+  selectValues,
+} from '../sql';
+import { ITEM_FIELDS, selectItems, selectPageOfItems } from './itemRows';
+import { SORT_CLAUSES } from './sortClauses';
 
 const PREVIEW_CHILD_COUNT = 3;
 const IS_DISCARDED = "status = 'discarded' AND deleted_at IS NULL";
+
+/** In the order of PICKER_SORT_CLAUSE. */
+const PICKER_SECTIONS = [
+  { isEmpty: 0, indexName: 'nonempty_child_containers' },
+  { isEmpty: 1, indexName: 'children_by_name' },
+];
 
 /** Includes discarded items and tombstones. The order is unspecified. */
 export function listItemsByIds(executor: SqlExecutor, itemIds: readonly string[]): Promise<Item[]> {
@@ -68,12 +81,15 @@ export function listChildContainers(
   parentId: string | null,
   page: Page,
 ): Promise<Item[]> {
-  return selectItems(
-    executor,
-    `FROM items WHERE effective_parent_id IS ? AND is_active = 1 AND is_container = 1
-     ${PICKER_SORT_CLAUSE} LIMIT ? OFFSET ?`,
-    [parentId, page.limit, page.offset],
-  );
+  const rowIdQueries = PICKER_SECTIONS.map(({ isEmpty, indexName }) => ({
+    sql: `SELECT * FROM (
+      SELECT row_id FROM items INDEXED BY ${indexName}
+      WHERE effective_parent_id IS ? AND is_active = 1 AND is_container = 1 AND is_empty = ${isEmpty}
+      ${SORT_CLAUSES.name}
+    )`,
+    parameters: [parentId],
+  }));
+  return selectPageOfItems(executor, joinSql(rowIdQueries, ' UNION ALL '), page);
 }
 
 export function listRepairedItems(executor: SqlExecutor): Promise<Item[]> {

@@ -1,6 +1,6 @@
 /**
- * Migration 3. `item_search` finds the items of a word, and `item_words` the words of an item.
- * Both hold active items only. The app writes `item_words`, and the triggers repeat the change.
+ * Part of migration 3. `item_search` finds the items of a word, and `item_words` the words of an
+ * item. Both hold active items only. The app writes `item_words`, and triggers repeat the change.
  */
 export const ITEM_WORDS_SCHEMA = [
   // A space precedes every word, so that `instr` can find the start of one.

@@ -35,3 +35,14 @@ export const LARGE_ARCHIVE_INDEXES = [
     last_seen_at, row_id, expiry_date, reminder_lead_days, repair_reason
   ) WHERE is_active = 1`,
 ];
+
+/** Part of migration 3. Most items are empty containers, so their own index would slow a move. */
+export const CHILD_CONTAINER_INDEXES = [
+  'DROP INDEX child_containers',
+  `CREATE INDEX nonempty_child_containers ON items (effective_parent_id, sort_name)
+    WHERE is_active = 1 AND is_container = 1 AND is_empty = 0`,
+
+  'DROP INDEX children_by_name',
+  `CREATE INDEX children_by_name ON items (effective_parent_id, sort_name, row_id, is_container)
+    WHERE is_active = 1`,
+];

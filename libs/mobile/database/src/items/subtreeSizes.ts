@@ -20,7 +20,7 @@ const UPDATE_FROM_CHILDREN = `
     SELECT items.child_count + delta.value,
       items.child_count + delta.value + coalesce(sum(child.descendant_count), 0),
       1 + coalesce(max(child.subtree_height), min(1, items.child_count + delta.value))
-    FROM items AS child
+    FROM items AS child INDEXED BY nonempty_child_containers
     WHERE child.effective_parent_id = items.id AND child.is_active = 1 AND child.is_container = 1
       AND child.is_empty = 0
   )

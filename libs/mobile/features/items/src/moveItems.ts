@@ -23,13 +23,13 @@ export async function detachRepairedItems(
   await saveItemEdits(services, transaction, edits);
 }
 
+function listNonemptyIds(items: readonly Item[]): string[] {
+  return items.filter((item) => item.childCount > 0).map((item) => item.id);
+}
+
 /** Omits each item that is inside another of the given items. */
-async function listTopmostItems(
-  executor: SqlExecutor,
-  itemIds: readonly string[],
-): Promise<Item[]> {
-  const items = (await listItemsByIds(executor, itemIds)).filter(isActiveItem);
-  const containerIds = new Set(items.filter((item) => item.childCount > 0).map((item) => item.id));
+async function listTopmostItems(executor: SqlExecutor, items: Item[]): Promise<Item[]> {
+  const containerIds = new Set(listNonemptyIds(items));
   if (containerIds.size === 0) return items;
   const locatedItems = await attachPaths(executor, items);
   return locatedItems.filter(({ path }) => !path.some((ancestor) => containerIds.has(ancestor.id)));
@@ -42,12 +42,14 @@ export async function moveItemsInTransaction(
   destinationId: string | null,
 ): Promise<MoveBatch> {
   await detachRepairedItems(services, transaction);
+  const selectedItems = (await listItemsByIds(transaction, itemIds)).filter(isActiveItem);
+  const { height } = await loadMovedSubtrees(transaction, listNonemptyIds(selectedItems));
   assertValidMove(
-    await loadMovedSubtrees(transaction, itemIds),
+    { rootIds: new Set(itemIds), height },
     await loadDestination(transaction, destinationId),
   );
 
-  const items = await listTopmostItems(transaction, itemIds);
+  const items = await listTopmostItems(transaction, selectedItems);
   const edits = items
     .filter((item) => item.parentId !== destinationId)
     .map((item) => ({ item, changes: { parentId: destinationId } }));

@@ -64,6 +64,18 @@ describe('order', () => {
     expect(containers.map((container) => container.name)).toEqual(['Shed', 'Attic']);
   });
 
+  it('pages through containers with and without children in name order', async () => {
+    await insertItem(services, { name: 'Cellar' });
+    await insertItem(services, { name: 'Attic' });
+    await insertItem(services, { name: 'Anvil', isContainer: false });
+    await insertNestedItems(services, ['Shed', 'Rake']);
+    await insertNestedItems(services, ['Garage', 'Bike']);
+
+    const containers = await listChildContainers(services.database, null, { offset: 1, limit: 2 });
+
+    expect(containers.map((container) => container.name)).toEqual(['Shed', 'Attic']);
+  });
+
   it('lists matching containers with children first, then by name', async () => {
     await insertItem(services, { name: 'Box 10' });
     await insertItem(services, { name: 'Box cutter', isContainer: false });
