@@ -1,4 +1,4 @@
-import type { AttentionCriteria } from '@snipstow/domain';
+import type { AttentionCriteria, ItemSearch } from '@snipstow/domain';
 import {
   buildUnseenBound,
   EXPIRY_POINTS,
@@ -15,6 +15,8 @@ import {
 
 /** The most that an item can score with a name or tag and without an expiry date. */
 const MAX_ORDINARY_SCORE = 55;
+
+const MAX_LABELED_STATIC_POINTS = MAX_ORDINARY_SCORE - MAX_UNSEEN_POINTS;
 
 // The condition of the attention_candidates indexes.
 const CAN_EXCEED_ORDINARY_SCORE = `items.is_active = 1 AND (
@@ -46,10 +48,14 @@ export function buildAttentionCountQuery(criteria: AttentionCriteria): string {
     WHERE items.is_active = 1 AND ${buildAttentionCondition(criteria)}`;
 }
 
-/** Splits NEEDS_ATTENTION into conditions that exclude each other, and each read one index range. */
-export function listAttentionRanges({ attentionThreshold }: AttentionCriteria): string[] {
+/**
+ * Splits NEEDS_ATTENTION into conditions that exclude each other, and each read one index range.
+ * It omits the ranges in which no item can have the tags of `filters`.
+ */
+export function listAttentionRanges({ attentionThreshold, filters }: ItemSearch): string[] {
+  const maxPoints = filters.tagIds.length > 0 ? MAX_LABELED_STATIC_POINTS : Infinity;
   const unseenRanges = STATIC_POINT_VALUES.filter(
-    (points) => points + MAX_UNSEEN_POINTS >= attentionThreshold,
+    (points) => points <= maxPoints && points + MAX_UNSEEN_POINTS >= attentionThreshold,
   ).map(
     (points) => `${EXPIRY_POINTS} = 0 AND ${STATIC_POINTS} = ${points}
       AND ${buildUnseenBound(attentionThreshold - points)}`,

@@ -8,9 +8,18 @@ const SAMPLE_INTERVAL = 199;
 // Testing and sorting more matches takes longer than nearly every scan.
 const MAX_SORTED_MATCH_COUNT = 4000;
 
-type SampledItem = [matchesText: 0 | 1, matchesFilters: (0 | 1 | null)[]];
+/** The cost of a sorted match, relative to an item that a scan tests. */
+const SORT_COST_FACTOR = 2;
 
-function sampleItems(
+type SampleRow = [hasName: number, matchesText: number, ...matchesFilters: (number | null)[]];
+
+interface SampledItem {
+  hasName: boolean;
+  matchesText: boolean;
+  matchesFilters: boolean[];
+}
+
+async function sampleItems(
   executor: SqlExecutor,
   filters: readonly Filter[],
   textCondition: SqlFragment | null,
@@ -24,14 +33,36 @@ function sampleItems(
       SELECT row_id + ${SAMPLE_INTERVAL} FROM sample WHERE row_id < (SELECT max(row_id) FROM items)
     )
     SELECT json_group_array(
-      json_array(${textCondition ?? 'true'}, json_array(${joinSql(conditions, ', ')}))
+      json_array(items.name <> '', ${textCondition ?? 'true'}, ${joinSql(conditions, ', ')})
     )
     FROM sample CROSS JOIN items USING (row_id) ${wordJoin} WHERE items.is_active = 1`;
-  return selectJsonArray(executor, sql, parameters);
+  const rows = await selectJsonArray<SampleRow>(executor, sql, parameters);
+  return rows.map(([hasName, matchesText, ...matchesFilters]) => ({
+    hasName: hasName === 1,
+    matchesText: matchesText === 1,
+    matchesFilters: matchesFilters.map(Boolean),
+  }));
 }
 
-function subtractStandardError(estimatedCount: number): number {
-  return estimatedCount - Math.sqrt(estimatedCount * SAMPLE_INTERVAL);
+function estimateItemCount(sampledItems: readonly SampledItem[]): number {
+  return sampledItems.length * SAMPLE_INTERVAL;
+}
+
+/** Estimates how many items a scan tests before it has `requestedCount` results. */
+function estimateScannedCount(
+  sample: readonly SampledItem[],
+  hasText: boolean,
+  requestedCount: number,
+): number {
+  const textMatchCount = estimateItemCount(sample.filter((item) => item.matchesText));
+  const filterMatches = sample.filter((item) => item.matchesFilters.every(Boolean));
+  if (!filterMatches.some((item) => item.matchesText)) return textMatchCount;
+
+  // The sample has too few results to count them, so the text is taken to match the same share of
+  // the filtered items as of all items. Unnamed items match hardly any text.
+  const candidates = hasText ? filterMatches.filter((item) => item.hasName) : filterMatches;
+  const resultCount = (textMatchCount * candidates.length) / sample.length;
+  return textMatchCount * Math.min(1, requestedCount / resultCount);
 }
 
 /**
@@ -47,24 +78,11 @@ export async function findSelectiveFilter(
   if (filters.length === 0) return undefined;
   const sample = await sampleItems(executor, filters, textCondition);
 
-  function estimateCount(predicate: (item: SampledItem) => unknown): number {
-    return sample.filter(predicate).length * SAMPLE_INTERVAL;
-  }
-
-  const textMatchCount = estimateCount(([matchesText]) => matchesText);
-  const filterMatchCounts = filters.map((_filter, index) =>
-    estimateCount(([, matchesFilters]) => matchesFilters[index]),
+  const matchCounts = filters.map((_filter, index) =>
+    estimateItemCount(sample.filter((item) => item.matchesFilters[index])),
   );
-  const minMatchCount = Math.min(...filterMatchCounts);
-  if (minMatchCount > MAX_SORTED_MATCH_COUNT) return undefined;
-
-  // A scan is slowest when it has fewer results than expected, so this estimate errs low.
-  const resultCount = subtractStandardError(
-    estimateCount(([matchesText, matchesFilters]) => matchesText && matchesFilters.every(Boolean)),
-  );
-  // Both costs count rows. A scan stops early. A sort tests every match and sorts every result.
-  const scanCost =
-    textMatchCount * (requestedCount < resultCount ? requestedCount / resultCount : 1);
-  const sortCost = minMatchCount + resultCount;
-  return sortCost <= scanCost ? filters[filterMatchCounts.indexOf(minMatchCount)] : undefined;
+  const minMatchCount = Math.min(...matchCounts);
+  const scannedCount = estimateScannedCount(sample, textCondition !== null, requestedCount);
+  const maxMatchCount = Math.min(MAX_SORTED_MATCH_COUNT, scannedCount / SORT_COST_FACTOR);
+  return minMatchCount <= maxMatchCount ? filters[matchCounts.indexOf(minMatchCount)] : undefined;
 }

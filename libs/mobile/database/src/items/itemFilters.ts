@@ -25,7 +25,7 @@ export function combineConditions(conditions: readonly SqlFragment[]): SqlFragme
   return joinSql([...conditions, buildSql`items.is_active = 1`], ' AND ');
 }
 
-/** Exactly one of `ranges` must hold for each item that meets `condition`, and none for others. */
+/** Each of `ranges` must imply `condition`, and exactly one must hold for each search result. */
 function createColumnFilter(condition: string, ranges = [condition]): Filter {
   return {
     condition: buildSql`${condition}`,

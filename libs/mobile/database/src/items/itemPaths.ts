@@ -8,7 +8,7 @@ async function loadPathsById(
   itemIds: readonly (string | null)[],
 ): Promise<Map<string | null, PathSegment[]>> {
   const uniqueIds = [...new Set(itemIds)];
-  const nodes = await selectJsonArray<PathSegment & { parentId: string | null }>(
+  const nodes = await selectJsonArray<[id: string, name: string, parentId: string | null]>(
     executor,
     `WITH RECURSIVE nodes (id, name, parent_id) AS (
        SELECT id, name, effective_parent_id FROM items WHERE id IN ${JSON_LIST}
@@ -16,10 +16,10 @@ async function loadPathsById(
        SELECT items.id, items.name, items.effective_parent_id
        FROM nodes JOIN items ON items.id = nodes.parent_id
      )
-     SELECT json_group_array(json_object('id', id, 'name', name, 'parentId', parent_id)) FROM nodes`,
+     SELECT json_group_array(json_array(id, name, parent_id)) FROM nodes`,
     [JSON.stringify(uniqueIds)],
   );
-  const nodesById = new Map(nodes.map((node) => [node.id, node]));
+  const nodesById = new Map(nodes.map(([id, name, parentId]) => [id, { id, name, parentId }]));
 
   function buildPath(itemId: string | null): PathSegment[] {
     const node = itemId === null ? undefined : nodesById.get(itemId);

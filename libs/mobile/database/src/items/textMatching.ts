@@ -1,9 +1,9 @@
 import { listIndexedWords, parseQueryTerms, type SearchTerm } from '@snipstow/domain';
 import { buildSql, joinSql, type SqlFragment } from '../sql';
 
-// Expressions on item_words, where a space precedes every word.
-export const NAME_WORDS = 'name_words';
-export const ALL_WORDS = 'name_words || other_words';
+// Columns of item_words, in which a space precedes every word.
+export const NAME_WORDS = ['name_words'];
+export const ALL_WORDS = ['name_words', 'other_words'];
 
 export function formatStoredWords(text: string): string {
   return listIndexedWords(text)
@@ -44,11 +44,11 @@ export function buildTextMatchQuery(matchExpression: string): SqlFragment {
 }
 
 /** Converts the user's text to a condition that tests NAME_WORDS or ALL_WORDS of one item. */
-export function buildWordCondition(text: string, storedWords: string): SqlFragment {
+export function buildWordCondition(text: string, columnNames: readonly string[]): SqlFragment {
   const terms = parseQueryTerms(text);
   if (terms.length === 0) return buildSql`false`;
   return combinePrefixTests(terms, (word) => ({
-    sql: `instr(${storedWords}, ?) > 0`,
-    parameters: [` ${word}`],
+    sql: `(${columnNames.map((name) => `instr(${name}, ?) > 0`).join(' OR ')})`,
+    parameters: columnNames.map(() => ` ${word}`),
   }));
 }
