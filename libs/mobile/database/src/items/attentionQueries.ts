@@ -16,6 +16,7 @@ import {
 /** The most that an item can score with a name or tag and without an expiry date. */
 const MAX_ORDINARY_SCORE = 55;
 
+/** The most STATIC_POINTS of an item with a name or tag. */
 const MAX_LABELED_STATIC_POINTS = MAX_ORDINARY_SCORE - MAX_UNSEEN_POINTS;
 
 // The condition of the attention_candidates indexes.

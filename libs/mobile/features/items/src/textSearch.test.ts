@@ -18,7 +18,7 @@ async function searchContainerNames(text) {
   return containers.map((container) => container.name);
 }
 
-// These use the search index, each item's stored words, and the stored words and then the index.
+// A search uses item_search without a filter, and item_words with one. The picker uses both.
 describe.each([
   ['without a filter', (text) => searchNames(services, text)],
   ['with a filter', (text) => searchNames(services, text, { containersOnly: true })],
